@@ -1,0 +1,12 @@
+export * from './errors';
+export * from './language';
+export * from './limits';
+export * from './text';
+
+export * from './wire/accounts';
+export * from './wire/comments';
+export * from './wire/common';
+export * from './wire/events';
+export * from './wire/geo';
+export * from './wire/moderation';
+export * from './wire/posts';

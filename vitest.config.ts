@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+const REFERENCE = '**/*.reference.test.ts';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'standalone',
+          include: ['{domain,map,server,bench}/test/**/*.test.ts'],
+          exclude: [REFERENCE],
+        },
+      },
+      {
+        extends: true,
+        test: { name: 'reference', include: [`{domain,map,server}/test/${REFERENCE}`] },
+      },
+    ],
+  },
+});
