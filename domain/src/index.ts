@@ -3,6 +3,11 @@ export * from './language';
 export * from './limits';
 export * from './text';
 
+export * from './geo/credits';
+export * from './geo/gate';
+export * from './geo/placeName';
+export * from './geo/rings';
+
 export * from './wire/accounts';
 export * from './wire/comments';
 export * from './wire/common';
