@@ -1,0 +1,13 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 60_000,
+  moduleNameMapper: {
+    '^@react-native-async-storage/async-storage$': '@react-native-async-storage/async-storage/jest',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@bam.tech|@gorhom|uuid))',
+  ],
+};

@@ -1,0 +1,12 @@
+/** Every key of the server cache. Lists of posts share a prefix, so one change can reach them all. */
+export const queryKeys = {
+  profile: ['profile'],
+  postLists: ['posts'],
+  feed: ['posts', 'feed'],
+  ownPosts: ['posts', 'own'],
+  removedPosts: ['posts', 'own', 'removed'],
+  post: (postId: string) => ['post', postId] as const,
+  allComments: ['comments'],
+  comments: (postId: string) => ['comments', postId] as const,
+  blocks: ['blocks'],
+} as const;

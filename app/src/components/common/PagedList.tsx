@@ -1,0 +1,76 @@
+import type { Page } from '@kochi/domain';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { FlatList, type FlatListProps, RefreshControl, StyleSheet } from 'react-native';
+import { ApiError } from '../../api/ApiError';
+import { useTheme } from '../../styles/theme';
+import { LoadFailure, Loading } from './Placeholder';
+
+export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'onRefresh'> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  /** Shown when the list has loaded and holds nothing. */
+  empty: ReactElement;
+  /** What pulling down does. By default it refetches. */
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlatList<Item>>;
+}
+
+const OFFLINE = new ApiError('unreachable');
+
+/** A list from the API, with paging, pull to refresh, and its loading, failed and empty states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  onRefresh = query.refetch,
+  contentContainerStyle,
+  ...rest
+}: PagedListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const [pulled, setPulled] = useState(false);
+  const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
+  const failure = query.isPaused ? OFFLINE : query.error;
+
+  async function refresh(): Promise<void> {
+    setPulled(true);
+    await onRefresh().finally(() => setPulled(false));
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchNextPageError) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  function footer(): ReactElement | null {
+    if (!query.data) {
+      return failure ? <LoadFailure error={failure} onRetry={query.refetch} /> : <Loading />;
+    }
+    if (!query.hasNextPage) return items.length === 0 ? empty : null;
+    return failure ? <LoadFailure error={failure} onRetry={query.fetchNextPage} /> : <Loading />;
+  }
+
+  // The list reports its end once per content size. A refetch in flight would swallow that report,
+  // so the handler is withheld meanwhile.
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={1}
+      {...rest}
+      data={items}
+      onEndReached={query.isFetching ? undefined : loadMore}
+      ListFooterComponent={footer()}
+      ListFooterComponentStyle={items.length === 0 && styles.fill}
+      contentContainerStyle={[styles.fill, contentContainerStyle]}
+      refreshControl={
+        <RefreshControl
+          refreshing={pulled && !query.isPaused}
+          onRefresh={() => void refresh()}
+          tintColor={colors.accentInk}
+          colors={[colors.accentInk]}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

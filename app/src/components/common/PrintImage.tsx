@@ -1,0 +1,43 @@
+import { PRINT } from '@kochi/domain';
+import { type ReactElement, useState } from 'react';
+import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { themedStyles } from '../../styles/theme';
+import { Icon } from './Icon';
+
+interface Props {
+  uri: string;
+  /** Left out where the control around the image already says what it is. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A framed print at the width it is given. One that cannot load leaves a quiet placeholder. */
+export function PrintImage({ uri, label, style }: Props): ReactElement {
+  const styles = useStyles();
+  const [failedUri, setFailedUri] = useState<string>();
+  return (
+    <View style={[styles.print, style]}>
+      {failedUri === uri ? (
+        <Icon name="image-outline" size={28} color="inkMuted" />
+      ) : (
+        <Image
+          source={{ uri }}
+          alt={label}
+          aria-label={label}
+          onError={() => setFailedUri(uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  print: {
+    aspectRatio: PRINT.width / PRINT.height,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tile,
+    boxShadow: `0 0 0 1px ${colors.line}, 0 2px 6px ${colors.shadow}`,
+  },
+}));

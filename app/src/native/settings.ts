@@ -1,0 +1,6 @@
+import Config from 'react-native-config';
+
+/** Build settings, from app/.env. */
+export const settings = {
+  apiUrl: Config.API_URL ?? '',
+};

@@ -1,0 +1,4 @@
+/** The preview is served by the API itself. */
+export const settings = {
+  apiUrl: window.location.origin,
+};

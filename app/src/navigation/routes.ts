@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  MyPage: undefined;
+};
+
+export type Routes = {
+  LogIn: undefined;
+  SignUp: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Camera: undefined;
+
+  WaitingPhotos: undefined;
+
+  PostDetail: { postId: string };
+
+  BlockedUsers: undefined;
+
+  Moderation: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation is typed
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,66 @@
+import { logInBody } from '@kochi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { logIn } from '../../api/accounts';
+import { beginSession } from '../../auth/session';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { FailureBanner } from '../../components/common/FailureBanner';
+import { FormField } from '../../components/common/FormField';
+import { Text } from '../../components/common/Text';
+import { Screen } from '../../components/layout/Screen';
+import { useApiForm } from '../../hooks/useApiForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../styles/theme';
+import { EMAIL_INPUT, PASSWORD_INPUT } from './components/inputKinds';
+
+export function LogInScreen({ navigation }: ScreenProps<'LogIn'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useApiForm(logInBody, { email: '', password: '' }, body =>
+    logIn(body).then(beginSession),
+  );
+
+  return (
+    <Screen scroll>
+      <View style={styles.intro}>
+        <Text variant="display" role="heading">
+          {t('common.appName')}
+        </Text>
+        <Text color="inkMuted">{t('auth.tagline')}</Text>
+      </View>
+      <Card>
+        <FormField
+          {...EMAIL_INPUT}
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormField
+          {...PASSWORD_INPUT}
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        <FailureBanner error={form.failure} />
+        <Button label={t('auth.logIn')} busy={form.submitting} onPress={form.submit} />
+        <View style={styles.links}>
+          <Button
+            kind="plain"
+            label={t('auth.signUp')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+        </View>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: space.xs, marginTop: space.section, marginBottom: space.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
+});

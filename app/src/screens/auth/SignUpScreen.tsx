@@ -1,0 +1,57 @@
+import { LIMITS, signUpBody } from '@kochi/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { signUp } from '../../api/accounts';
+import { beginSession } from '../../auth/session';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { FailureBanner } from '../../components/common/FailureBanner';
+import { FormField } from '../../components/common/FormField';
+import { Screen } from '../../components/layout/Screen';
+import { useApiForm } from '../../hooks/useApiForm';
+import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from './components/inputKinds';
+import { TermsBox } from './components/TermsBox';
+
+const BLANK = { account_name: '', email: '', password: '', accepted_terms: false };
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useApiForm(signUpBody, BLANK, body => signUp(body).then(beginSession));
+
+  return (
+    <Screen title={t('auth.signUp')} scroll>
+      <Card>
+        <FormField
+          {...NAME_INPUT}
+          control={form.control}
+          name="account_name"
+          label={t('auth.accountName')}
+          hint={t('auth.accountNameHint', {
+            min: LIMITS.accountNameMin,
+            max: LIMITS.accountNameMax,
+          })}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <FormField
+          {...EMAIL_INPUT}
+          control={form.control}
+          name="email"
+          label={t('auth.email')}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormField
+          {...NEW_PASSWORD_INPUT}
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          hint={t('auth.passwordHint', { min: LIMITS.passwordMin })}
+        />
+        <TermsBox control={form.control} />
+        <FailureBanner error={form.failure} />
+        <Button label={t('auth.createAccount')} busy={form.submitting} onPress={form.submit} />
+      </Card>
+    </Screen>
+  );
+}

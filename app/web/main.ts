@@ -1,0 +1,13 @@
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import { language } from '../src/i18n';
+import { loadFonts } from './fonts';
+
+async function start(): Promise<void> {
+  document.documentElement.lang = language;
+  await loadFonts();
+  createRoot(document.getElementById('root')!).render(createElement(App));
+}
+
+void start();
