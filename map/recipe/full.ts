@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Feature, FeatureCollection } from 'geojson';
 import { drawGate, ringsOf, type Shape } from './gate';
-import { matchTown } from './matching';
+import { matchTowns } from './matching';
 import { type Municipality, readRegistry } from './registry';
 import type { MapData, Place } from './table';
 
@@ -13,7 +13,7 @@ const REACH_METRES = 5000;
 
 const PREFECTURE_CODES = { kochi: 39, tokushima: 36, ehime: 38 };
 
-/** A census small area. `parent` is its municipality's address, such as …/C39201-20080101. */
+/** A census small area. `id` ends in its code, and `parent` in its municipality's: C39201-20080101. */
 type Area = Feature<Shape, { label: string; parent: string }>;
 
 export async function fullMap(sources: string): Promise<MapData> {
@@ -36,21 +36,23 @@ export async function fullMap(sources: string): Promise<MapData> {
   };
 }
 
-function placesIn(municipality: Municipality, areas: Area[]): Place[] {
-  return areas
+function placesIn(municipality: Municipality, allAreas: Area[]): Place[] {
+  const areas = allAreas
     .filter(area => area.properties.parent.includes(`/C${municipality.code}-`))
-    .map(area => {
-      const town = matchTown(area.properties.label, municipality.towns);
-      return {
-        names: {
-          suburb: town?.name ?? null,
-          suburb_romaji: town?.romaji ?? null,
-          city: municipality.name,
-          city_romaji: municipality.romaji,
-        },
-        rings: ringsOf(area.geometry),
-      };
-    });
+    .sort((a, b) => String(a.id).localeCompare(String(b.id), 'en'));
+  const towns = matchTowns(
+    areas.map(area => area.properties.label),
+    municipality,
+  );
+  return areas.map((area, index) => ({
+    names: {
+      suburb: towns[index]?.name ?? null,
+      city: municipality.name,
+      suburb_romaji: towns[index]?.romaji ?? null,
+      city_romaji: municipality.romaji,
+    },
+    rings: ringsOf(area.geometry),
+  }));
 }
 
 /** Twice the area in square degrees, by the shoelace formula. Holes wind the other way. */
