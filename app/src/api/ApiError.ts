@@ -34,3 +34,9 @@ export class ApiError extends Error {
 export function hasCode(error: unknown, ...codes: ApiError['code'][]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** For a `catch` where what no longer exists is an answer, not a failure. */
+export function nullIfGone(error: unknown): null {
+  if (hasCode(error, 'not_found', 'deleted')) return null;
+  throw error;
+}

@@ -9,4 +9,8 @@ export const queryKeys = {
   allComments: ['comments'],
   comments: (postId: string) => ['comments', postId] as const,
   blocks: ['blocks'],
+  moderation: ['moderation'],
+  reportSummary: ['moderation', 'summary'],
+  reportQueue: ['moderation', 'queue'],
+  moderationHistory: ['moderation', 'history'],
 } as const;

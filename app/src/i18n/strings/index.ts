@@ -4,3 +4,4 @@ export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';
 export { home } from './home';
+export { post } from './post';

@@ -1,0 +1,10 @@
+import type { Post } from '@kochi/domain';
+import { http } from './http';
+
+export async function fetchPost(postId: string, signal?: AbortSignal): Promise<Post> {
+  return (await http.get<Post>(`/posts/${postId}`, { signal })).data;
+}
+
+export async function deletePost(postId: string): Promise<void> {
+  await http.delete(`/posts/${postId}`);
+}
