@@ -14,6 +14,7 @@ export type Routes = {
 
   Camera: undefined;
 
+  Preview: { photoId: string };
   WaitingPhotos: undefined;
 
   PostDetail: { postId: string };
