@@ -8,12 +8,14 @@ import { ConfirmHost } from './src/components/common/confirm';
 import { ToastHost } from './src/components/common/toast';
 import './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { PrintStage } from './src/print';
 
 export default function App(): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
+          <PrintStage />
           <RootNavigator />
           <ConfirmHost />
           <ToastHost />

@@ -1,6 +1,7 @@
 export * from './errors';
 export * from './language';
 export * from './limits';
+export * from './printDate';
 export * from './text';
 
 export * from './geo/credits';

@@ -1,0 +1,10 @@
+import { type Address, address, type Point } from '@kochi/domain';
+import { http } from './http';
+
+/** A slow geocoder must not keep anyone from the shutter. */
+const TIMEOUT_MS = 3000;
+
+export async function reverseGeocode({ lat, lng }: Point): Promise<Address> {
+  const reply = await http.post('/geo/reverse', { lat, lng }, { timeout: TIMEOUT_MS });
+  return address.parse(reply.data);
+}

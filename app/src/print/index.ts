@@ -1,0 +1,2 @@
+export { composePrint, type PrintOrder } from './composePrint';
+export { PrintStage } from './PrintStage';
