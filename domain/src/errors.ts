@@ -47,6 +47,7 @@ export const ERRORS = {
   outside_kochi: entry(422, 'The photo was taken outside Kochi.', '高知県の外で撮影された写真です。'),
   caption_too_long: entry(422, `Caption can be up to ${LIMITS.caption} characters.`, `キャプションは${LIMITS.caption}文字以内で入力してください。`),
   place_name_invalid: entry(422, `Place name must be 1–${LIMITS.placeName} characters.`, `地名は1〜${LIMITS.placeName}文字にしてください。`),
+  taken_at_invalid: entry(422, 'The photo has an impossible date. Check the phone’s clock.', '写真の日付が正しくありません。端末の時計を確認してください。'),
   id_taken: entry(409, 'That id is already in use.', 'このIDはすでに使われています。'),
   deleted: entry(410, 'This has been deleted.', 'すでに削除されています。'),
 

@@ -1,0 +1,24 @@
+import { admin } from './admin/command';
+import { serve, start } from './launch';
+import { OperatorError } from './operatorError';
+import { readSettings, type Settings } from './settings';
+
+const USAGE = `Usage: kochi COMMAND
+  start   Run the API and the browser preview on this machine
+  serve   Run the production API
+  admin   Do an operator’s task`;
+
+const COMMANDS = new Map<string, (settings: Settings, args: string[]) => Promise<void>>(
+  Object.entries({ start, serve, admin }),
+);
+
+const [name = '--help', ...args] = process.argv.slice(2);
+try {
+  const command = COMMANDS.get(name);
+  if (command) await command(readSettings(process.env), args);
+  else if (['help', '--help', '-h'].includes(name)) console.log(USAGE);
+  else throw new OperatorError(USAGE);
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,68 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, type KyselyPlugin, SelectQueryNode, SqliteDialect } from 'kysely';
+import type { Engine } from './engine';
+import { createGroupCommit } from './groupCommit';
+import { migrate } from './migrate';
+import type { Db, Schema } from './schema';
+
+const BUSY_TIMEOUT_MS = 5000;
+
+/** SQLite has one writer at a time, so it neither needs nor parses `for update`. */
+const withoutRowLocks: KyselyPlugin = {
+  transformQuery: ({ node }) =>
+    SelectQueryNode.is(node) ? { ...node, endModifiers: undefined } : node,
+  transformResult: async ({ result }) => result,
+};
+
+export function openSqlite(file: string): Engine {
+  mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const writer = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  writer.pragma('journal_mode = WAL');
+  writer.pragma('synchronous = FULL');
+  writer.pragma('foreign_keys = ON');
+  writer.pragma('secure_delete = ON');
+  // A connection of their own keeps readers from seeing a group that is not yet committed.
+  const reader = new Sqlite(file, { readonly: true, timeout: BUSY_TIMEOUT_MS });
+
+  const read = queriesOn(reader);
+  const writes = queriesOn(writer).withPlugin(withoutRowLocks);
+  const commits = createGroupCommit(writer);
+  const transact: Engine['transact'] = work => commits.add(() => work(writes));
+
+  return {
+    read,
+    transact,
+    migrate: () => transact(db => migrate(db, 'sqlite')),
+    scrub: () => commits.between(() => truncateLog(writer)),
+    close: () =>
+      commits.between(() => {
+        reader.close();
+        writer.close();
+      }),
+  };
+}
+
+/** Prepares each distinct statement once. */
+function queriesOn(connection: Sqlite.Database): Db {
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (sql: string): Sqlite.Statement => {
+    const statement = statements.get(sql) ?? connection.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  };
+  return new Kysely<Schema>({
+    dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
+  });
+}
+
+/** Gives way at once to another process's reader, such as a backup. The next sweep tries again. */
+function truncateLog(writer: Sqlite.Database): void {
+  writer.pragma('busy_timeout = 0');
+  try {
+    writer.pragma('wal_checkpoint(TRUNCATE)');
+  } finally {
+    writer.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
+}

@@ -1,0 +1,60 @@
+import type { Writable } from 'node:stream';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyError, LogController } from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Settings } from '../settings';
+import { MINUTE, SECOND } from '../time';
+import type { Api } from './api';
+import { sendError } from './errors';
+
+const JSON_BYTES = 64 * 1024;
+
+/** A server with no routes yet: its limits, log, headers, validation and error form. */
+export async function createApi(settings: Settings, logStream: Writable): Promise<Api> {
+  const api = Fastify({
+    logger: { level: settings.LOG_LEVEL, stream: logStream, serializers: { err: describeError } },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: JSON_BYTES,
+    // Long enough to send a print on one bar of signal, as long as bytes keep coming.
+    requestTimeout: 3 * MINUTE,
+    connectionTimeout: 60 * SECOND,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  // Reply schemas type the handlers and describe the API. Running them would only cost time.
+  api.setSerializerCompiler(() => data => JSON.stringify(data));
+  api.setErrorHandler(sendError);
+  api.removeContentTypeParser('text/plain');
+  ignoreTypeOfEmptyBodies(api);
+  if (settings.LOG_LEVEL === 'debug') logRequests(api);
+
+  // TLS is the proxy's job: upgrading requests here would break a server on plain loopback.
+  await api.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  return api;
+}
+
+/** Database errors carry the failing row in other fields, coordinates and all. */
+function describeError({ name, code, message, stack = '' }: FastifyError) {
+  return { type: name, code, message, stack };
+}
+
+/** Many HTTP clients name a content type on every request, with a body or without. */
+function ignoreTypeOfEmptyBodies(api: Api): void {
+  api.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
+    const hasBody = headers['transfer-encoding'] || Number(headers['content-length']) > 0;
+    if (!hasBody && headers['content-type']) delete headers['content-type'];
+    done();
+  });
+}
+
+/** Logs the route's pattern, since an address can hold an image's secret id or signature. */
+function logRequests(api: Api): void {
+  api.addHook('onResponse', async ({ log, method, routeOptions }, reply) => {
+    const ms = Math.round(reply.elapsedTime);
+    log.debug({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'Request');
+  });
+}

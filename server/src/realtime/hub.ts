@@ -1,0 +1,85 @@
+import type { WebSocket } from '@fastify/websocket';
+import { type LiveEvent, SOCKET_CLOSE } from '@kochi/domain';
+import type { FastifyBaseLogger } from 'fastify';
+import { type Caller, findCaller } from '../accounts/sessions';
+import type { Services } from '../services';
+import { encode, send } from './connection';
+
+const TRY_AGAIN_LATER = 1013;
+const SOCKETS_PER_ACCOUNT = 20;
+/** Deleting a large account makes more. Reconnecting and refetching is then cheaper for everyone. */
+const EVENTS_PER_WRITE = 500;
+const READY = encode({ type: 'ready' });
+
+interface Member {
+  socket: WebSocket;
+  tokenHash: string;
+  ready: boolean;
+}
+
+export interface Hub {
+  /** Sends the socket `ready` and then every event, for as long as its session holds. */
+  join(socket: WebSocket, tokenHash: string): Promise<void>;
+}
+
+export function createHub({ bus, database, settings }: Services, log: FastifyBaseLogger): Hub {
+  const byUser = new Map<string, Set<Member>>();
+  const maxSockets = settings.RATE_LIMITS === 'on' ? SOCKETS_PER_ACCOUNT : Infinity;
+
+  /** Closes the socket unless its session is in good standing. */
+  async function check({ socket, tokenHash }: Member): Promise<Caller | undefined> {
+    try {
+      const caller = await findCaller(database.read, tokenHash);
+      if (caller && !caller.suspended) return caller;
+      socket.close(caller ? SOCKET_CLOSE.suspended : SOCKET_CLOSE.unauthenticated);
+    } catch (err) {
+      log.warn({ err }, 'A socket’s session could not be checked');
+      socket.close(TRY_AGAIN_LATER);
+    }
+    return undefined;
+  }
+
+  function enrol(userId: string, member: Member): void {
+    const members = byUser.get(userId) ?? new Set();
+    byUser.set(userId, members.add(member));
+    member.socket.on('close', () => {
+      members.delete(member);
+      if (members.size === 0) byUser.delete(userId);
+    });
+    const [oldest] = members;
+    if (members.size > maxSockets) oldest?.socket.terminate();
+  }
+
+  function broadcast(events: LiveEvent[]): void {
+    const messages = events.length <= EVENTS_PER_WRITE ? events.map(encode) : null;
+    for (const members of byUser.values()) {
+      for (const { socket, ready } of members) {
+        if (!ready) continue;
+        if (messages) messages.forEach(message => send(socket, message));
+        else socket.close(TRY_AGAIN_LATER);
+      }
+    }
+  }
+
+  bus.subscribe(events => {
+    const live: LiveEvent[] = [];
+    for (const event of events) {
+      if (event.type === 'access.changed') byUser.get(event.user_id)?.forEach(check);
+      else live.push(event);
+    }
+    if (live.length > 0) broadcast(live);
+  });
+
+  return {
+    async join(socket, tokenHash) {
+      const member = { socket, tokenHash, ready: false };
+      const caller = await check(member);
+      if (!caller || socket.readyState !== socket.OPEN) return;
+      enrol(caller.id, member);
+      // The session may have ended after the first look but before the hub knew whose this is.
+      if (!(await check(member))) return;
+      member.ready = true;
+      send(socket, READY);
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { hasCode } from '../hasCode';
+import type { MediaStore } from './mediaStore';
+
+/** Files go in subfolders named after their first two characters, to keep each folder small. */
+export function createDiskStore(root: string): MediaStore {
+  const fileOf = (name: string): string => path.join(root, name.slice(0, 2), name);
+  const draftOf = (name: string): string => `${fileOf(name)}.part`;
+
+  return {
+    async put(name, bytes) {
+      const folder = path.dirname(fileOf(name));
+      const isNew = await mkdir(folder, { recursive: true, mode: 0o700 });
+      await writeFile(draftOf(name), bytes, { flush: true });
+      await rename(draftOf(name), fileOf(name));
+      await syncFolder(folder);
+      if (isNew) await syncFolder(root);
+    },
+    get: name =>
+      readFile(fileOf(name)).catch((error: unknown) => {
+        if (hasCode(error, ['ENOENT'])) return null;
+        throw error;
+      }),
+    async delete(name) {
+      await rm(draftOf(name), { force: true });
+      await rm(fileOf(name), { force: true });
+    },
+  };
+}
+
+/** A new name is durable only once its folder is. Windows cannot sync a folder. */
+async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
