@@ -29,7 +29,13 @@ async function assemble(
   settings: Settings,
   { allowStarter, unsentMail }: { allowStarter: boolean; unsentMail: Mailer | null },
 ): Promise<{ api: Api; gateFile: string }> {
-  const map = await ensureMap({ sources: settings.MAP_SOURCES, allowStarter, log: console.log });
+  const map = await ensureMap({
+    sources: settings.MAP_SOURCES,
+    allowStarter,
+    log: console.log,
+  }).catch((error: Error) => {
+    throw new OperatorError(error.message);
+  });
   const { api } = await createServer({
     settings,
     geocoder: loadGeocoder(map),

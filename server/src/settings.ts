@@ -43,7 +43,7 @@ const schema = z.object({
     )
     .optional(),
   RATE_LIMITS: choice(['on', 'off']).default('on'),
-  LOG_LEVEL: choice(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: choice(['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_CONTACT: z.string().optional(),
 });

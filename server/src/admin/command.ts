@@ -8,7 +8,9 @@ const tasks = new Map(Object.entries(TASKS));
 
 const USAGE = [
   'Usage: npm run admin -- TASK',
-  ...[...tasks].map(([name, { takes, does }]) => `  ${[name, ...takes].join(' ').padEnd(20)}${does}`),
+  ...[...tasks].map(
+    ([name, { takes, does }]) => `  ${[name, ...takes].join(' ').padEnd(20)}${does}`,
+  ),
 ].join('\n');
 
 /** Runs one of the operator's tasks. The server may be running or not. */

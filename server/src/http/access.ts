@@ -27,9 +27,8 @@ export const ADMIN = { access: 'admin' } as const;
 export function guardRoutes(api: Api, database: Database): void {
   api.decorateRequest('caller');
   api.addHook('onRequest', async request => {
-    if (request.is404) throw new Refusal('not_found');
     const { access = 'active' } = request.routeOptions.config;
-    if (access === 'public') return;
+    if (access === 'public' || request.is404) return;
 
     const token = bearerToken(request);
     const caller = token && (await findCaller(database.read, hashToken(token)));

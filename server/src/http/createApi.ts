@@ -6,6 +6,7 @@ import type { Settings } from '../settings';
 import { MINUTE, SECOND } from '../time';
 import type { Api } from './api';
 import { sendError } from './errors';
+import { Refusal } from './refusal';
 
 const JSON_BYTES = 64 * 1024;
 
@@ -26,6 +27,7 @@ export async function createApi(settings: Settings, logStream: Writable): Promis
   // Reply schemas type the handlers and describe the API. Running them would only cost time.
   api.setSerializerCompiler(() => data => JSON.stringify(data));
   api.setErrorHandler(sendError);
+  api.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   api.removeContentTypeParser('text/plain');
   ignoreTypeOfEmptyBodies(api);
   if (settings.LOG_LEVEL === 'debug') logRequests(api);

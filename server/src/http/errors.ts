@@ -1,10 +1,4 @@
-import {
-  type ErrorCode,
-  type ErrorReply,
-  ERRORS,
-  isErrorCode,
-  type Language,
-} from '@kochi/domain';
+import { type ErrorCode, type ErrorReply, ERRORS, isErrorCode, type Language } from '@kochi/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isMissingParent } from '../db/engine';
 import { languageOf } from './language';

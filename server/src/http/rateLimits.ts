@@ -26,7 +26,11 @@ const per = (keyGenerator: KeyOf, max: number, timeWindow: number) => ({
 const RULES = {
   signUp: [per(address, 300, HOUR)],
   // The tight limit is per address too, so that a stranger's few guesses do not lock the owner out.
-  logIn: [per(emailAtAddress, 10, 15 * MINUTE), per(address, 600, 15 * MINUTE), per(email, 50, HOUR)],
+  logIn: [
+    per(emailAtAddress, 10, 15 * MINUTE),
+    per(address, 600, 15 * MINUTE),
+    per(email, 50, HOUR),
+  ],
   reset: [per(email, 5, HOUR), per(address, 100, HOUR)],
   resetConfirm: [per(email, 20, HOUR), per(address, 300, HOUR)],
   rename: [per(account, 20, HOUR)],

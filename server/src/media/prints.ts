@@ -27,7 +27,8 @@ export async function encodePrint(upload: Buffer): Promise<Record<Variant, Buffe
     throw new Refusal('image_wrong_size', 'file');
   }
 
-  const full = await sharp(upload, { autoOrient: true }).toColourspace('srgb')
+  const full = await sharp(upload, { autoOrient: true })
+    .toColourspace('srgb')
     .jpeg({ quality: PRINT.jpegQuality * 100 })
     .toBuffer()
     .catch(refuseDamaged);

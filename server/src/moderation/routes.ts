@@ -33,7 +33,10 @@ export function moderationRoutes(api: Api, { database, limits, links }: Services
 
   api.get(
     '/admin/summary',
-    { config: ADMIN, schema: { summary: 'The size of the queue', response: { 200: queueSummary } } },
+    {
+      config: ADMIN,
+      schema: { summary: 'The size of the queue', response: { 200: queueSummary } },
+    },
     () => summariseQueue(database.read),
   );
 

@@ -1,0 +1,26 @@
+import { PRINT } from '@kochi/domain';
+import sharp from 'sharp';
+
+export const KOCHI_CITY = { lat: 33.55912, lng: 133.53117 };
+export const OSAKA = { lat: 34.69, lng: 135.5 };
+/** Inside the bounding box, but in Ehime. */
+export const MATSUYAMA = { lat: 33.8392, lng: 132.7657 };
+
+/** A plain picture, print-sized unless told otherwise. */
+export function picture({ width = PRINT.width as number, height = PRINT.height as number } = {}) {
+  return sharp({ create: { width, height, channels: 3, background: '#3a7bd5' } });
+}
+
+export const PRINT_JPEG = await picture().jpeg().toBuffer();
+
+export function formWith(bytes: Buffer, field = 'file') {
+  const form = new FormData();
+  form.append(field, new Blob([bytes], { type: 'image/jpeg' }), 'print.jpg');
+  return form;
+}
+
+/** The mean colour of a region. */
+export async function colourOf(image: Buffer, region: sharp.Region) {
+  const patch = await sharp(image, { ignoreIcc: true }).extract(region).png().toBuffer();
+  return (await sharp(patch).stats()).channels.map(channel => channel.mean);
+}
