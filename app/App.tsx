@@ -6,11 +6,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
 import { ConfirmHost } from './src/components/common/confirm';
 import { ToastHost } from './src/components/common/toast';
+import { useConnectivity } from './src/connectivity/useConnectivity';
 import './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { PrintStage } from './src/print';
 
 export default function App(): ReactElement {
+  useConnectivity();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -1,5 +1,6 @@
-import axios, { type AxiosError, type AxiosResponse } from 'axios';
+import axios, { type AxiosAdapter, type AxiosError, type AxiosResponse } from 'axios';
 import { currentSession, endSession } from '../auth/session';
+import { doubtServer, noteServerReply, PATIENCE_MS } from '../connectivity/serverCheck';
 import { settings } from '../native/settings';
 import { ApiError } from './ApiError';
 import { queryClient } from './queryClient';
@@ -12,7 +13,15 @@ export const bearer = (token: string): string => `Bearer ${token}`;
 /** Image and page addresses from the API may be relative to it. */
 export const absoluteUrl = (url: string): string => http.getUri({ url });
 
-export const http = axios.create({ baseURL: settings.apiUrl, timeout: TIMEOUT_MS });
+/** Sends as axios would, and questions the connection when the reply is long in coming. */
+const adapter: AxiosAdapter = request => {
+  const slow = setTimeout(doubtServer, PATIENCE_MS);
+  return axios
+    .getAdapter(axios.defaults.adapter)(request)
+    .finally(() => clearTimeout(slow));
+};
+
+export const http = axios.create({ baseURL: settings.apiUrl, timeout: TIMEOUT_MS, adapter });
 
 http.interceptors.request.use(
   request => {
@@ -29,6 +38,17 @@ http.interceptors.response.use(rejectForeignReply, (failure: AxiosError) => {
   if (axios.isCancel(failure)) throw failure;
   throw reactToRefusal(failure);
 });
+
+http.interceptors.response.use(
+  response => {
+    noteServerReply();
+    return response;
+  },
+  (error: unknown) => {
+    if (error instanceof ApiError && error.isTemporary) doubtServer();
+    throw error;
+  },
+);
 
 /** A Wi-Fi portal answers 200 with a page of its own. That must not pass for success. */
 function rejectForeignReply(response: AxiosResponse): AxiosResponse {

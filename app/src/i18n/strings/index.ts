@@ -4,4 +4,5 @@ export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';
 export { home } from './home';
+export { likes } from './likes';
 export { post } from './post';

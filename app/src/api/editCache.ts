@@ -1,0 +1,23 @@
+import { type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
+import { queryClient } from './queryClient';
+
+/**
+ * Edits the data of every query under a key, without making it look freshly fetched. A fetch under
+ * way may bring back what was there before, so its result is edited too: `edit` must be repeatable.
+ */
+export function editCache<Data>(
+  queryKey: QueryKey,
+  edit: (data: Data) => Data | undefined,
+  { exact = false } = {},
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey, exact })) {
+    const apply = (): void => {
+      const before = query.state.data as Data | undefined;
+      if (before === undefined) return;
+      const data = replaceEqualDeep(before, edit(before));
+      if (data !== before) query.setState({ data });
+    };
+    apply();
+    query.promise?.then(apply, apply);
+  }
+}
