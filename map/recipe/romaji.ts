@@ -1,14 +1,15 @@
 import { toRomaji } from 'wanakana';
 
 /**
- * Where shortening every "ou" and "oo" loses a syllable, since a new word begins after the
- * particle "no": the reading, what is left of it, and what signs say (Marunouchi, Kannoura).
+ * A part of a reading, how the registry's romaji garbles it, and what signs say. Shortening every
+ * "ou" and "oo" loses a syllable where a new word begins after "no": Marunouchi, Kannoura.
  */
-const AFTER_PARTICLE = [
+const REPAIRS = [
   ['ノウチ', 'nochi', 'nouchi'],
   ['ノウラ', 'nora', 'noura'],
   ['ノウエ', 'noe', 'noue'],
   ['ノオカ', 'noka', 'nooka'],
+  ['ショ', 'shiyo', 'sho'],
 ] as const;
 
 /** Some readings were typed without small kana: チヨウ for チョウ. */
@@ -28,8 +29,8 @@ export function romanise(kana: string): string {
 /** A name's romaji as it is printed: the registry's own if it has any, else from the reading. */
 export function printedRomaji(name: string, kana: string, published = ''): string {
   let romaji = (published || romanise(kana)).toLowerCase();
-  for (const [reading, shortened, full] of AFTER_PARTICLE) {
-    if (kana.includes(reading)) romaji = romaji.replace(shortened, full);
+  for (const [reading, garbled, right] of REPAIRS) {
+    if (kana.includes(reading)) romaji = romaji.replace(garbled, right);
   }
   // A former municipality in front is a word of its own: Tosayamadacho Kuzume.
   if (/町./.test(name)) romaji = romaji.replace(/^([a-z]{3,}?cho) ?(?=[a-z])/, '$1 ');
