@@ -4,10 +4,12 @@ import {
   createGate,
   type GateData,
   KOCHI_PREFECTURE,
+  placeName,
   type Point,
   readRings,
   type Ring,
   ringsContain,
+  romanisedLine,
 } from '@kochi/domain';
 import Flatbush from 'flatbush';
 import type { PlaceNames, PlaceTable } from '../recipe/table';
@@ -17,8 +19,8 @@ import { METRES_PER_DEGREE, metresToRings } from './distance';
 export interface Geocoder {
   /** `prefecture` is 高知県 exactly where the gate passes. Elsewhere every field is null. */
   reverse(point: Point): Address;
-  /** Every address that `reverse` can give inside Kochi. */
-  addresses(): Address[];
+  /** Every place name and romanised line that a frame can carry. */
+  printableTexts(): string[];
 }
 
 interface Area {
@@ -41,11 +43,15 @@ export function loadGeocoder(map: BuiltMap): Geocoder {
   const containing = (point: Point): Area | undefined =>
     areasAround(point, 0).find(area => ringsContain(area.rings, point));
 
-  const nearest = (point: Point): Area | undefined =>
-    areasAround(point, reachMetres)
+  const nearest = (point: Point, withinMetres: number): Area | undefined =>
+    areasAround(point, withinMetres)
       .map(area => ({ area, metres: metresToRings(area.rings, point) }))
-      .filter(({ metres }) => metres <= reachMetres)
+      .filter(({ metres }) => metres <= withinMetres)
       .sort((a, b) => a.metres - b.metres)[0]?.area;
+
+  // The narrow search is only for speed: it spares measuring a whole city from its harbour.
+  const areaAt = (point: Point): Area | undefined =>
+    containing(point) ?? nearest(point, reachMetres / 10) ?? nearest(point, reachMetres);
 
   const addressOf = (area?: Area): Address => ({
     prefecture: KOCHI_PREFECTURE,
@@ -54,11 +60,14 @@ export function loadGeocoder(map: BuiltMap): Geocoder {
 
   return {
     reverse: point =>
-      inKochi(point)
-        ? addressOf(containing(point) ?? nearest(point))
-        : { prefecture: null, ...NO_NAMES },
-    addresses: () => [addressOf(), ...areas.map(addressOf)],
+      inKochi(point) ? addressOf(areaAt(point)) : { prefecture: null, ...NO_NAMES },
+    printableTexts: () => [...new Set([addressOf(), ...areas.map(addressOf)].flatMap(textsOf))],
   };
+}
+
+function textsOf(address: Address): string[] {
+  const townOnly = { ...address, suburb: null, suburb_romaji: null };
+  return [address, townOnly].flatMap(each => [placeName(each), romanisedLine(each) ?? []].flat());
 }
 
 /** Finds the areas whose bounding boxes come within some metres of a point, in table order. */

@@ -55,7 +55,8 @@ export const resetConfirmBody = z.object({
   email,
   code: z
     .string(refusal('reset_code_format'))
-    .overwrite(code => foldWidth(code).replace(/[\s-]/g, ''))
+    // A Japanese keyboard's hyphen key gives ー or −.
+    .overwrite(code => foldWidth(code).replace(/[\s\p{Pd}ー−]/gu, ''))
     .regex(new RegExp(`^\\d{${LIMITS.resetCodeDigits}}$`), refusal('reset_code_format')),
   password: newPassword,
 });
