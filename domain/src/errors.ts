@@ -34,6 +34,7 @@ export const ERRORS = {
   wrong_credentials: entry(401, 'The e-mail address or password is wrong.', 'メールアドレスまたはパスワードが違います。'),
   reset_code_format: entry(422, `The code has ${LIMITS.resetCodeDigits} digits.`, `確認コードは${LIMITS.resetCodeDigits}桁の数字です。`),
   reset_code_wrong: entry(400, 'The code is wrong or has expired.', '確認コードが違うか、有効期限が切れています。'),
+  confirmation_wrong: entry(422, 'Type the word shown above to confirm.', '確認のため、上に表示された言葉を入力してください。'),
   mail_unavailable: entry(503, 'We cannot send e-mail. Ask the operator for a reset code.', 'メールを送信できません。運営者に確認コードを依頼してください。'),
 
   // Images and posts

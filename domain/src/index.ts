@@ -9,6 +9,8 @@ export * from './geo/gate';
 export * from './geo/placeName';
 export * from './geo/rings';
 
+export * from './legal';
+
 export * from './wire/accounts';
 export * from './wire/comments';
 export * from './wire/common';

@@ -14,6 +14,8 @@ import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
 import { createApi } from './http/createApi';
 import { createRateLimits } from './http/rateLimits';
+import { deletionFormRoutes } from './legal/deletionForm';
+import { legalRoutes } from './legal/routes';
 import { likeRoutes } from './likes/routes';
 import { createImageFiles } from './media/files';
 import { loadImageLinks } from './media/links';
@@ -38,6 +40,8 @@ const FEATURES: ((api: Api, services: Services) => void | Promise<void>)[] = [
   commentRoutes,
   moderationRoutes,
   realtimeRoutes,
+  legalRoutes,
+  deletionFormRoutes,
 ];
 
 export interface ServerParts {

@@ -13,10 +13,16 @@ const BY_STATUS: Partial<Record<number, ErrorCode>> = {
 
 /** Answers every failure in the API's one error form. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalToSend(error, request);
+  reply.code(ERRORS[refusal.code].status).send(errorBody(refusal, languageOf(request)));
+}
+
+/** What the caller is told of a failure. One that is the server's own fault is also logged. */
+export function refusalToSend(error: FastifyError, request: FastifyRequest): Refusal {
   const refusal = refusalFor(error);
   const { status } = ERRORS[refusal.code];
   if (status >= 500 && refusal !== error) request.log.error({ err: error }, 'Request failed');
-  reply.code(status).send(errorBody(refusal, languageOf(request)));
+  return refusal;
 }
 
 function errorBody({ code, field }: Refusal, language: Language): ErrorReply {
