@@ -7,6 +7,7 @@ import { queryClient } from './src/api/queryClient';
 import { ConfirmHost } from './src/components/common/confirm';
 import { ToastHost } from './src/components/common/toast';
 import { useConnectivity } from './src/connectivity/useConnectivity';
+import { CrashBoundary } from './src/components/layout/CrashBoundary';
 import './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { PrintStage } from './src/print';
@@ -18,7 +19,9 @@ export default function App(): ReactElement {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <PrintStage />
-          <RootNavigator />
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
           <ConfirmHost />
           <ToastHost />
         </QueryClientProvider>

@@ -1,6 +1,7 @@
 /** Every key of the server cache. Lists of posts share a prefix, so one change can reach them all. */
 export const queryKeys = {
   profile: ['profile'],
+  operator: ['operator'],
   postLists: ['posts'],
   feed: ['posts', 'feed'],
   ownPosts: ['posts', 'own'],

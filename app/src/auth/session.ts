@@ -17,6 +17,14 @@ export const currentSession = (): Session | null => useSession.getState().sessio
 /** The signed-in user. Null only for the moment in which signed-in screens are unmounting. */
 export const useProfile = (): Profile | null => useSession(state => state.session?.profile ?? null);
 
+/** Which of the app's screens are open to whoever holds the phone. */
+export function useStanding(): 'signedOut' | 'suspended' | 'active' {
+  return useSession(({ session }) => {
+    if (!session) return 'signedOut';
+    return session.profile.suspended ? 'suspended' : 'active';
+  });
+}
+
 /** Calls back when someone logs in or out, but not when their profile changes. */
 export function onAccountChange(listener: (account: Profile | null) => void): () => void {
   return useSession.subscribe(({ session }, previous) => {

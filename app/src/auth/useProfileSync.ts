@@ -1,7 +1,12 @@
+import type { Profile } from '@kochi/domain';
 import { useQuery } from '@tanstack/react-query';
 import { fetchProfile } from '../api/accounts';
+import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
-import { updateProfile } from './session';
+import { updateProfile, useStanding } from './session';
+
+/** A suspended account has no socket, so it has to ask whether it has been reinstated. */
+const REINSTATEMENT_POLL_MS = 60_000;
 
 /** Keeps the stored profile current: a role, a name or a suspension can change elsewhere. */
 export function useProfileSync(): void {
@@ -12,5 +17,12 @@ export function useProfileSync(): void {
       await updateProfile(profile);
       return profile;
     },
+    refetchInterval: useStanding() === 'suspended' && REINSTATEMENT_POLL_MS,
   });
+}
+
+/** Cached posts and comments carry the old name, so everything is fetched again. */
+export async function adoptRenamedProfile(profile: Profile): Promise<void> {
+  await updateProfile(profile);
+  void queryClient.invalidateQueries();
 }

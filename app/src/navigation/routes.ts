@@ -1,3 +1,4 @@
+import type { LegalPageName } from '@kochi/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -9,6 +10,16 @@ export type TabRoutes = {
 export type Routes = {
   LogIn: undefined;
   SignUp: undefined;
+  ResetEmail: { email: string };
+  ResetCode: { email: string; mailed: boolean };
+  ResetPassword: { email: string; code: string };
+
+  LegalIndex: undefined;
+  LegalPage: { page: LegalPageName };
+
+  Suspended: undefined;
+  Rename: undefined;
+  DeleteAccount: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 

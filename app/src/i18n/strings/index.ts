@@ -2,7 +2,10 @@
 // too, because Hermes has no Intl.PluralRules to say that Japanese has one form.
 export { auth } from './auth';
 export { common } from './common';
+export { crash } from './crash';
 export { errors } from './errors';
 export { home } from './home';
+export { legal } from './legal';
 export { likes } from './likes';
+export { myPage } from './myPage';
 export { post } from './post';

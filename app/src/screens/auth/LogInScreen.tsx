@@ -8,6 +8,7 @@ import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { FailureBanner } from '../../components/common/FailureBanner';
 import { FormField } from '../../components/common/FormField';
+import { LinkRow } from '../../components/common/LinkRow';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -48,19 +49,28 @@ export function LogInScreen({ navigation }: ScreenProps<'LogIn'>): ReactElement 
         />
         <FailureBanner error={form.failure} />
         <Button label={t('auth.logIn')} busy={form.submitting} onPress={form.submit} />
-        <View style={styles.links}>
+        <LinkRow>
           <Button
             kind="plain"
             label={t('auth.signUp')}
             onPress={() => navigation.navigate('SignUp')}
           />
-        </View>
+          <Button
+            kind="plain"
+            label={t('auth.resetPassword')}
+            onPress={() => navigation.navigate('ResetEmail', { email: form.getValues('email') })}
+          />
+        </LinkRow>
       </Card>
+      <Button
+        kind="plain"
+        label={t('legal.index')}
+        onPress={() => navigation.navigate('LegalIndex')}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   intro: { gap: space.xs, marginTop: space.section, marginBottom: space.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
 });

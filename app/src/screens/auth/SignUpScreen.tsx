@@ -9,7 +9,9 @@ import { FailureBanner } from '../../components/common/FailureBanner';
 import { FormField } from '../../components/common/FormField';
 import { Screen } from '../../components/layout/Screen';
 import { useApiForm } from '../../hooks/useApiForm';
-import { EMAIL_INPUT, NAME_INPUT, NEW_PASSWORD_INPUT } from './components/inputKinds';
+import { LegalLinks } from '../legal/components/LegalLinks';
+import { AccountNameField } from './components/AccountNameField';
+import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './components/inputKinds';
 import { TermsBox } from './components/TermsBox';
 
 const BLANK = { account_name: '', email: '', password: '', accepted_terms: false };
@@ -21,15 +23,9 @@ export function SignUpScreen(): ReactElement {
   return (
     <Screen title={t('auth.signUp')} scroll>
       <Card>
-        <FormField
-          {...NAME_INPUT}
+        <AccountNameField
           control={form.control}
           name="account_name"
-          label={t('auth.accountName')}
-          hint={t('auth.accountNameHint', {
-            min: LIMITS.accountNameMin,
-            max: LIMITS.accountNameMax,
-          })}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('email')}
         />
@@ -52,6 +48,7 @@ export function SignUpScreen(): ReactElement {
         <FailureBanner error={form.failure} />
         <Button label={t('auth.createAccount')} busy={form.submitting} onPress={form.submit} />
       </Card>
+      <LegalLinks pages={['terms', 'privacy']} />
     </Screen>
   );
 }

@@ -1,18 +1,39 @@
-import type { ReactElement } from 'react';
+import type { Post } from '@kochi/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '../../auth/session';
-import { Card } from '../../components/common/Card';
-import { Text } from '../../components/common/Text';
+import type { FlatList } from 'react-native';
+import { pagedQuery } from '../../api/paging';
+import { queryKeys } from '../../api/queryKeys';
+import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/layout/Screen';
+import { PostGrid } from '../../posts/PostGrid';
+import { DeletePostButton } from './components/DeletePostButton';
+import { PageTop } from './components/PageTop';
+import { refreshMyPage } from './refreshMyPage';
+
+const renderDelete = (post: Post): ReactElement => <DeletePostButton post={post} />;
 
 export function MyPageScreen(): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const posts = useInfiniteQuery({
+    queryKey: queryKeys.ownPosts,
+    ...pagedQuery<Post>('/me/posts'),
+  });
+  const grid = useRef<FlatList<Post>>(null);
+  useScrollToTop(grid);
+
   return (
-    <Screen title={t('common.myPage')} tab scroll>
-      <Card>
-        <Text variant="heading">{profile?.account_name}</Text>
-      </Card>
+    <Screen title={t('common.myPage')} tab>
+      <PostGrid
+        ref={grid}
+        query={posts}
+        onRefresh={refreshMyPage}
+        ListHeaderComponent={PageTop}
+        renderAction={renderDelete}
+        empty={<Placeholder icon="images-outline" text={t('myPage.empty')} />}
+      />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 const VERBATIM: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 
 export const NAME_INPUT: TextInputProps = { ...VERBATIM, autoComplete: 'nickname' };
+export const CODE_INPUT: TextInputProps = { autoComplete: 'one-time-code', inputMode: 'numeric' };
 export const EMAIL_INPUT: TextInputProps = {
   ...VERBATIM,
   autoComplete: 'email',

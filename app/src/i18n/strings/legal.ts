@@ -1,0 +1,3 @@
+export const legal = {
+  index: { en: 'Terms and contact', ja: '規約とお問い合わせ' },
+};

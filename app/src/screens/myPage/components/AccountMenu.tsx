@@ -1,0 +1,58 @@
+import type { Profile } from '@kochi/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { logOut } from '../../../auth/leaving';
+import { MenuCard, MenuRow } from '../../../components/common/MenuRow';
+import { useOpenReportCount } from '../../moderation/hooks/useOpenReportCount';
+
+export function AccountMenu({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const active = !profile.suspended;
+  return (
+    <MenuCard>
+      {active && profile.role === 'admin' && <ModerationRow />}
+      {active && (
+        <MenuRow
+          icon="ban-outline"
+          title={t('myPage.blockedUsers')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
+      )}
+      <MenuRow
+        icon="document-text-outline"
+        title={t('legal.index')}
+        onPress={() => navigation.navigate('LegalIndex')}
+      />
+      <LogOutRow />
+      <MenuRow
+        destructive
+        icon="person-remove-outline"
+        title={t('myPage.deleteAccount')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </MenuCard>
+  );
+}
+
+function ModerationRow(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const total = useOpenReportCount();
+  return (
+    <MenuRow
+      icon="shield-checkmark-outline"
+      title={t('myPage.moderation')}
+      badge={total ? t('myPage.openReports', { total }) : undefined}
+      onPress={() => navigation.navigate('Moderation')}
+    />
+  );
+}
+
+function LogOutRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MenuRow icon="log-out-outline" title={t('myPage.logOut')} onPress={() => void logOut()} />
+  );
+}
