@@ -19,7 +19,7 @@ export interface Score {
 type Row = Site | Landmark;
 type Answered<Item> = Item & { answer: Address };
 
-export function scoreMap(geocoder: Geocoder, checks: Checks): Score[] {
+export function scoreMap(geocoder: Pick<Geocoder, 'reverse'>, checks: Checks): Score[] {
   const answer = <Item extends Row>(rows: Item[]): Answered<Item>[] =>
     rows.map(row => ({ ...row, answer: geocoder.reverse(row) }));
   const sites = answer(checks.sites);
