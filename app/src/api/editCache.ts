@@ -1,4 +1,5 @@
 import { type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
+import { mapPages, type Pages } from './paging';
 import { queryClient } from './queryClient';
 
 /**
@@ -20,4 +21,9 @@ export function editCache<Data>(
     apply();
     query.promise?.then(apply, apply);
   }
+}
+
+/** Takes the matching items out of every cached list under a key. */
+export function dropFromLists<Item>(lists: QueryKey, matches: (item: Item) => boolean): void {
+  editCache<Pages<Item>>(lists, data => mapPages(data, items => items.filter(it => !matches(it))));
 }

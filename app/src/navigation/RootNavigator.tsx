@@ -9,11 +9,15 @@ import { ResetCodeScreen } from '../screens/auth/reset/ResetCodeScreen';
 import { ResetEmailScreen } from '../screens/auth/reset/ResetEmailScreen';
 import { ResetPasswordScreen } from '../screens/auth/reset/ResetPasswordScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { BlockedUsersScreen } from '../screens/blocked/BlockedUsersScreen';
 import { LegalIndexScreen } from '../screens/legal/LegalIndexScreen';
 import { LegalPageScreen } from '../screens/legal/LegalPageScreen';
+import { HistoryScreen } from '../screens/moderation/HistoryScreen';
+import { ModerationScreen } from '../screens/moderation/ModerationScreen';
 import { DeleteAccountScreen } from '../screens/myPage/DeleteAccountScreen';
 import { RenameScreen } from '../screens/myPage/RenameScreen';
 import { SuspendedScreen } from '../screens/myPage/SuspendedScreen';
+import { PostDetailScreen } from '../screens/postDetail/PostDetailScreen';
 import { useTheme } from '../styles/theme';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
@@ -24,6 +28,7 @@ export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const restored = useSession(state => state.restored);
   const standing = useStanding();
+  const isAdmin = useSession(state => state.session?.profile.role === 'admin');
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   useEffect(() => void restoreSession(), []);
@@ -40,6 +45,13 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Rename" component={RenameScreen} />
+            <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+            {isAdmin && (
+              <>
+                <Stack.Screen name="Moderation" component={ModerationScreen} />
+                <Stack.Screen name="ModerationHistory" component={HistoryScreen} />
+              </>
+            )}
           </>
         )}
         {standing === 'suspended' && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
@@ -55,6 +67,11 @@ export function RootNavigator(): ReactElement {
         {/* Screens that several standings share. The key closes them when the standing changes. */}
         {standing !== 'signedOut' && (
           <Stack.Group navigationKey={standing}>
+            <Stack.Screen
+              name="PostDetail"
+              component={PostDetailScreen}
+              getId={({ params }) => params.postId}
+            />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>
         )}

@@ -33,6 +33,7 @@ export type Routes = {
   BlockedUsers: undefined;
 
   Moderation: undefined;
+  ModerationHistory: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

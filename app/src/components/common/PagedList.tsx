@@ -1,9 +1,11 @@
 import type { Page } from '@kochi/domain';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, RefreshControl, StyleSheet } from 'react-native';
 import { ApiError } from '../../api/ApiError';
 import { useTheme } from '../../styles/theme';
+import { Button } from './Button';
 import { LoadFailure, Loading } from './Placeholder';
 
 export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'onRefresh'> {
@@ -12,6 +14,8 @@ export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' |
   empty: ReactElement;
   /** What pulling down does. By default it refetches. */
   onRefresh?: () => Promise<unknown>;
+  /** Stands below the pages not yet loaded. They then load on request, so that it stays put. */
+  tail?: ReactElement;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -21,10 +25,12 @@ const OFFLINE = new ApiError('unreachable');
 export function PagedList<Item extends { id: string }>({
   query,
   empty,
+  tail,
   onRefresh = query.refetch,
   contentContainerStyle,
   ...rest
 }: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [pulled, setPulled] = useState(false);
   const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
@@ -46,7 +52,16 @@ export function PagedList<Item extends { id: string }>({
       return failure ? <LoadFailure error={failure} onRetry={query.refetch} /> : <Loading />;
     }
     if (!query.hasNextPage) return items.length === 0 ? empty : null;
-    return failure ? <LoadFailure error={failure} onRetry={query.fetchNextPage} /> : <Loading />;
+    if (failure) return <LoadFailure error={failure} onRetry={query.fetchNextPage} />;
+    if (!tail) return <Loading />;
+    return (
+      <Button
+        kind="plain"
+        label={t('common.showMore')}
+        busy={query.isFetching}
+        onPress={loadMore}
+      />
+    );
   }
 
   // The list reports its end once per content size. A refetch in flight would swallow that report,
@@ -57,8 +72,13 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={1}
       {...rest}
       data={items}
-      onEndReached={query.isFetching ? undefined : loadMore}
-      ListFooterComponent={footer()}
+      onEndReached={query.isFetching || tail ? undefined : loadMore}
+      ListFooterComponent={
+        <>
+          {footer()}
+          {tail}
+        </>
+      }
       ListFooterComponentStyle={items.length === 0 && styles.fill}
       contentContainerStyle={[styles.fill, contentContainerStyle]}
       refreshControl={

@@ -6,25 +6,38 @@ import { Icon } from './Icon';
 
 interface Props {
   uri: string;
+  /** A small copy that shows until the print has loaded, and stays if it cannot. */
+  previewUri?: string;
+  onError?: () => void;
   /** Left out where the control around the image already says what it is. */
   label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A framed print at the width it is given. One that cannot load leaves a quiet placeholder. */
-export function PrintImage({ uri, label, style }: Props): ReactElement {
+export function PrintImage({ uri, previewUri, onError, label, style }: Props): ReactElement {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
   return (
     <View style={[styles.print, style]}>
-      {failedUri === uri ? (
-        <Icon name="image-outline" size={28} color="inkMuted" />
-      ) : (
+      {failedUri === uri && <Icon name="image-outline" size={28} color="inkMuted" />}
+      {previewUri && (
+        <Image
+          source={{ uri: previewUri }}
+          fadeDuration={0}
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {failedUri !== uri && (
         <Image
           source={{ uri }}
           alt={label}
           aria-label={label}
-          onError={() => setFailedUri(uri)}
+          onError={() => {
+            setFailedUri(uri);
+            onError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,5 +1,5 @@
 import { countCharacters } from '@kochi/domain';
-import { type ComponentType, type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { corner, space, themedStyles, useTheme } from '../../styles/theme';
@@ -12,8 +12,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   error?: string;
   /** Shows a counter. Typing is never cut off, which would break Japanese conversion. */
   limit?: number;
-  /** Stands in for TextInput where a container needs its own, as a bottom sheet does. */
-  input?: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  /** A control inside the box, after the text. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -22,7 +22,7 @@ export function TextField({
   hint,
   error,
   limit,
-  input: Input = TextInput,
+  accessory,
   secureTextEntry,
   ...props
 }: TextFieldProps): ReactElement {
@@ -41,7 +41,7 @@ export function TextField({
         {limit !== undefined && <Counter used={countCharacters(props.value ?? '')} limit={limit} />}
       </View>
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
-        <Input
+        <TextInput
           {...props}
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -65,6 +65,7 @@ export function TextField({
             onPress={() => setRevealed(!revealed)}
           />
         )}
+        {accessory}
       </View>
       {error ? (
         <FieldError text={error} />
