@@ -18,6 +18,8 @@ import { DeleteAccountScreen } from '../screens/myPage/DeleteAccountScreen';
 import { RenameScreen } from '../screens/myPage/RenameScreen';
 import { SuspendedScreen } from '../screens/myPage/SuspendedScreen';
 import { PostDetailScreen } from '../screens/postDetail/PostDetailScreen';
+import { PreviewScreen } from '../screens/preview/PreviewScreen';
+import { WaitingPhotosScreen } from '../screens/waiting/WaitingPhotosScreen';
 import { useTheme } from '../styles/theme';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
@@ -44,6 +46,8 @@ export function RootNavigator(): ReactElement {
         {standing === 'active' && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Preview" component={PreviewScreen} />
+            <Stack.Screen name="WaitingPhotos" component={WaitingPhotosScreen} />
             <Stack.Screen name="Rename" component={RenameScreen} />
             <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
             {isAdmin && (

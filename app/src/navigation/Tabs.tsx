@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useProfileSync } from '../auth/useProfileSync';
+import { useQueue } from '../queue';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
 import type { TabRoutes } from './routes';
@@ -13,6 +14,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 /** Mounted for as long as someone is signed in, so it also runs what an account needs running. */
 export function Tabs(): ReactElement {
   useProfileSync();
+  useQueue();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />

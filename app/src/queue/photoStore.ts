@@ -86,6 +86,17 @@ export class PhotoStore {
     });
   }
 
+  /** Changes a photo only if it is still at one of the given stages. */
+  updateIn(
+    stages: Photo['stage'][],
+    photoId: string,
+    fields: Partial<Photo> | null,
+    newFiles?: NewFiles,
+  ): Promise<boolean> {
+    const change: Change = photo => (stages.includes(photo.stage) ? fields : undefined);
+    return this.update(photoId, change, newFiles);
+  }
+
   eraseAccount(accountId: string): Promise<void> {
     return this.inTurn(async () => {
       await this.storage.removeMany(await this.keys(keyPrefixOf(accountId)));

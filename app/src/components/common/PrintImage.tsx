@@ -5,7 +5,8 @@ import { themedStyles } from '../../styles/theme';
 import { Icon } from './Icon';
 
 interface Props {
-  uri: string;
+  /** Undefined while it is being looked up. */
+  uri: string | undefined;
   /** A small copy that shows until the print has loaded, and stays if it cannot. */
   previewUri?: string;
   onError?: () => void;

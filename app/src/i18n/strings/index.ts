@@ -12,4 +12,6 @@ export { likes } from './likes';
 export { moderation } from './moderation';
 export { myPage } from './myPage';
 export { post } from './post';
+export { preview } from './preview';
+export { queue } from './queue';
 export { report } from './report';

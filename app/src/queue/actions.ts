@@ -42,3 +42,34 @@ export async function keepDraft(store: PhotoStore, accountId: string, shot: Shot
     await Promise.all([printUri, photoUri].map(uri => store.files.deleteTemporary(uri)));
   }
 }
+
+export async function saveCaption(
+  store: PhotoStore,
+  photoId: string,
+  caption: string,
+): Promise<void> {
+  await store.updateIn(['draft'], photoId, { caption });
+}
+
+/** The user's Post. From here on the caption is fixed, since any try may have made the post. */
+export async function queueDraft(
+  store: PhotoStore,
+  photoId: string,
+  caption: string,
+): Promise<void> {
+  await store.updateIn(['draft'], photoId, { stage: 'queued', caption });
+}
+
+export async function queueAgain(store: PhotoStore, photoId: string): Promise<void> {
+  await store.updateIn(['refused'], photoId, { stage: 'queued', refusal: null });
+}
+
+/** Deletes the files at once. A photo that may have become a post leaves an order to delete that. */
+export async function discard(store: PhotoStore, photoId: string): Promise<void> {
+  await store.update(photoId, photo => (photo.uploadId === null ? null : { stage: 'withdrawn' }));
+}
+
+/** Resolves true once per post, however often the app restarts. The caller then shows the ad. */
+export function claimAd(store: PhotoStore, photoId: string): Promise<boolean> {
+  return store.updateIn(['posted'], photoId, null);
+}

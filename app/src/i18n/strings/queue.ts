@@ -1,0 +1,41 @@
+export const queue = {
+  title: { en: 'Waiting photos', ja: '投稿待ちの写真' },
+  intro: {
+    en: 'These photos are kept on this phone. All but drafts are sent by themselves while the app is open and connected.',
+    ja: '写真はこの端末に保存されています。下書き以外は、アプリを開いている間に通信できれば自動で送信されます。',
+  },
+  empty: { en: 'No photos are waiting.', ja: '投稿待ちの写真はありません。' },
+  backToHome: { en: 'Back to Home', ja: 'ホームに戻る' },
+  waitingCount_one: { en: '{{count}} photo waiting', ja: '投稿待ちの写真が{{count}}枚' },
+  waitingCount_other: { en: '{{count}} photos waiting', ja: '投稿待ちの写真が{{count}}枚' },
+  heldCount_one: { en: '{{waiting}} · {{count}} needs you', ja: '{{waiting}}・要確認{{count}}枚' },
+  heldCount_other: { en: '{{waiting}} · {{count}} need you', ja: '{{waiting}}・要確認{{count}}枚' },
+  status_draft: { en: 'Draft', ja: '下書き' },
+  status_offline: { en: 'Waiting for a connection', ja: '接続待ち' },
+  status_next: { en: 'Waiting to send', ja: '送信待ち' },
+  status_sending: { en: 'Sending…', ja: '送信中…' },
+  status_failed: { en: 'Not sent yet', ja: '未送信' },
+  status_refused: { en: 'Not accepted', ja: '投稿できません' },
+  status_posted: { en: 'Posted', ja: '投稿しました' },
+  uploadProgress: { en: 'Upload progress', ja: '送信の進み具合' },
+  printOf: { en: 'Your print of {{place}}', ja: '{{place}}の写真' },
+  open: { en: 'Open', ja: '開く' },
+  discard: { en: 'Discard', ja: '破棄' },
+  discardTitle: { en: 'Discard this photo?', ja: 'この写真を破棄しますか？' },
+  discardDraft: {
+    en: 'The photo and its caption will be deleted from this phone. This cannot be undone.',
+    ja: '写真とキャプションをこの端末から削除します。元には戻せません。',
+  },
+  discardQueued: {
+    en: 'The photo will be deleted from this phone, and taken down if it has already been sent. This cannot be undone.',
+    ja: '写真をこの端末から削除し、すでに送信されていた場合は投稿も取り消します。元には戻せません。',
+  },
+  printMissing: {
+    en: 'The photo’s file is no longer on this phone.',
+    ja: '写真のファイルがこの端末に見つかりません。',
+  },
+  unreadable: {
+    en: 'Your waiting photos could not be read just now. They are still on this phone.',
+    ja: '投稿待ちの写真を読み込めませんでした。写真は端末に残っています。',
+  },
+};
