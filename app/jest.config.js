@@ -8,6 +8,6 @@ module.exports = {
     '^@react-native-async-storage/async-storage$': '@react-native-async-storage/async-storage/jest',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@bam.tech|@gorhom|uuid))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@bam.tech|@bugsnag|@gorhom|uuid))',
   ],
 };

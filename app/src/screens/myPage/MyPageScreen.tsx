@@ -1,5 +1,5 @@
 import type { Post } from '@kochi/domain';
-import { useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { PostGrid } from '../../posts/PostGrid';
 import { DeletePostButton } from './components/DeletePostButton';
 import { PageTop } from './components/PageTop';
-import { refreshMyPage } from './refreshMyPage';
+import { refreshMyPage, refreshNotices } from './refreshMyPage';
 
 const renderDelete = (post: Post): ReactElement => <DeletePostButton post={post} />;
 
@@ -23,6 +23,7 @@ export function MyPageScreen(): ReactElement {
   });
   const grid = useRef<FlatList<Post>>(null);
   useScrollToTop(grid);
+  useFocusEffect(refreshNotices);
 
   return (
     <Screen title={t('common.myPage')} tab>

@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { logOut } from '../../../auth/leaving';
+import { confirm } from '../../../components/common/confirm';
 import { MenuCard, MenuRow } from '../../../components/common/MenuRow';
+import { useWaitingCount } from '../../../queue';
 import { useOpenReportCount } from '../../moderation/hooks/useOpenReportCount';
 
 export function AccountMenu({ profile }: { profile: Profile }): ReactElement {
@@ -52,7 +54,16 @@ function ModerationRow(): ReactElement {
 
 function LogOutRow(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <MenuRow icon="log-out-outline" title={t('myPage.logOut')} onPress={() => void logOut()} />
-  );
+  const count = useWaitingCount();
+
+  async function leave(): Promise<void> {
+    const warning = {
+      title: t('myPage.logOutTitle'),
+      message: t('myPage.logOutWaiting', { count }),
+      action: t('myPage.logOut'),
+    };
+    if (count === 0 || (await confirm(warning))) await logOut();
+  }
+
+  return <MenuRow icon="log-out-outline" title={t('myPage.logOut')} onPress={() => void leave()} />;
 }
