@@ -47,14 +47,14 @@ export function createImageFiles(
     await database.write(tx => discardImages(tx, [id], fromNow(HOUR)));
     try {
       for (const variant of VARIANTS) await store.put(fileName(id, variant), variants[variant]);
+      await database.write(async tx => {
+        await insertUpload(tx, { id, owner_id, width: PRINT.width, height: PRINT.height });
+        await forgetDiscards(tx, [id]);
+      });
     } catch (error) {
       await purge([id]);
       throw error;
     }
-    await database.write(async tx => {
-      await insertUpload(tx, { id, owner_id, width: PRINT.width, height: PRINT.height });
-      await forgetDiscards(tx, [id]);
-    });
     return id;
   }
 

@@ -21,6 +21,8 @@ export function formWith(bytes: Buffer, field = 'file') {
 
 /** The mean colour of a region. */
 export async function colourOf(image: Buffer, region: sharp.Region) {
-  const patch = await sharp(image, { ignoreIcc: true }).extract(region).png().toBuffer();
-  return (await sharp(patch).stats()).channels.map(channel => channel.mean);
+  const pixels = await sharp(image).extract(region).toColourspace('srgb').raw().toBuffer();
+  const sums = [0, 0, 0];
+  pixels.forEach((value, index) => (sums[index % 3]! += value));
+  return sums.map(sum => sum / (region.width * region.height));
 }

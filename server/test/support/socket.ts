@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { LiveEvent, ServerMessage } from '@kochi/domain';
 import { onTestFinished, vi } from 'vitest';
 import WebSocket, { type ClientOptions } from 'ws';
@@ -14,16 +14,21 @@ export async function openSocket(url: string, options?: ClientOptions) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/ws`, options);
   onTestFinished(() => socket.terminate());
   const messages: ServerMessage[] = [];
-  socket.on('message', data => messages.push(JSON.parse(String(data))));
+  const arrivals = new EventEmitter();
+  socket.on('message', data => {
+    const message = JSON.parse(String(data));
+    messages.push(message);
+    arrivals.emit(message.type);
+  });
   const closed = new Promise<number>(resolve => socket.on('close', resolve));
   await once(socket, 'open');
 
   const say = (message: unknown) => socket.send(JSON.stringify(message));
   const heard = (type: string) =>
-    new Promise<void>((resolve, reject) => {
-      socket.on('message', data => JSON.parse(String(data)).type === type && resolve());
-      void closed.then(code => reject(new Error(`The socket closed with ${code}`)));
-    });
+    Promise.race([
+      once(arrivals, type),
+      closed.then(code => Promise.reject(new Error(`The socket closed with ${code}`))),
+    ]);
 
   return {
     socket,

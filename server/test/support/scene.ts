@@ -1,0 +1,12 @@
+import { startServer } from './server';
+
+/** A post, its author, an admin, and three people who could hide it between them. */
+export async function startScene() {
+  const server = await startServer();
+  const [admin, [author, viewer, ...reporters]] = await Promise.all([
+    server.signUpAdmin(),
+    server.crowd(5),
+  ]);
+  const post = await author!.share({ caption: 'Katsurahama' });
+  return { server, admin, author: author!, viewer: viewer!, reporters, post };
+}
