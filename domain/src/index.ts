@@ -1,6 +1,7 @@
 export * from './errors';
 export * from './language';
 export * from './limits';
+export * from './locationCheck';
 export * from './printDate';
 export * from './text';
 

@@ -10,6 +10,7 @@ import { ResetEmailScreen } from '../screens/auth/reset/ResetEmailScreen';
 import { ResetPasswordScreen } from '../screens/auth/reset/ResetPasswordScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { BlockedUsersScreen } from '../screens/blocked/BlockedUsersScreen';
+import { CameraScreen } from '../screens/camera/CameraScreen';
 import { LegalIndexScreen } from '../screens/legal/LegalIndexScreen';
 import { LegalPageScreen } from '../screens/legal/LegalPageScreen';
 import { HistoryScreen } from '../screens/moderation/HistoryScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Preview" component={PreviewScreen} />
             <Stack.Screen name="WaitingPhotos" component={WaitingPhotosScreen} />
+            <Stack.Screen name="Camera" component={CameraScreen} />
             <Stack.Screen name="Rename" component={RenameScreen} />
             <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
             {isAdmin && (

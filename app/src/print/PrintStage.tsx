@@ -36,7 +36,7 @@ const Sheet = memo(({ job }: { job: PrintJob }): ReactElement => {
 
   return (
     <View ref={sheet} collapsable={false} style={styles.sheet}>
-      <Frame pixel={snapshotPixel()} address={job.address} takenAt={job.takenAt}>
+      <Frame pixel={snapshotPixel()} inscription={job}>
         <Image
           source={{ uri: job.photoUri }}
           resizeMode="cover"

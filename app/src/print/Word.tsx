@@ -1,4 +1,3 @@
-import { PRINT } from '@kochi/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { PRINT_FONTS, WORD } from './lettering';
@@ -11,9 +10,8 @@ const SHADOWS = [
   { textShadowColor: 'rgba(20, 14, 10, 0.6)', blur: 7, drop: 2 },
 ];
 
-/** "Kochi", centred on the square photo that it covers. `side` is the photo's side in layout units. */
-export function Word({ side }: { side: number }): ReactElement {
-  const pixel = side / PRINT.photoSide;
+/** "Kochi", centred on the square photo that it covers. */
+export function Word({ pixel }: { pixel: number }): ReactElement {
   return (
     <View aria-hidden style={styles.cover}>
       {SHADOWS.map(({ textShadowColor, blur, drop }) => (

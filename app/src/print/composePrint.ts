@@ -1,15 +1,12 @@
-import type { Address } from '@kochi/domain';
 import { create } from 'zustand';
+import type { Inscription } from './lettering';
 
 /** How long a print may take. Past it, something is stuck. */
 const PATIENCE_SECONDS = 20;
 
-export interface PrintOrder {
+export interface PrintOrder extends Inscription {
   /** An upright photo of any shape. Its centre square is printed. */
   photoUri: string;
-  /** Null when the geocoder gave no answer. */
-  address: Address | null;
-  takenAt: string;
 }
 
 export interface PrintJob extends PrintOrder {

@@ -1,2 +1,3 @@
 export { composePrint, type PrintOrder } from './composePrint';
 export { PrintStage } from './PrintStage';
+export { Frame } from './Frame';

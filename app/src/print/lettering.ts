@@ -5,6 +5,12 @@ export const PRINT_FONTS = { word: 'Fraunces-ExtraBoldItalic', margin: 'KleeOne-
 
 export const WORD = 'Kochi';
 
+export interface Inscription {
+  /** Null when the geocoder gave no answer. */
+  address: Address | null;
+  takenAt: string;
+}
+
 /** A line of the margin, in pixels of the print. It is sized to stay within its width. */
 export interface Line {
   text: string;
@@ -17,10 +23,10 @@ const NAME = { width: 960, largest: 88, advance: 1.02 };
 const ROMANISED = { width: 700, largest: 38, advance: 0.6 };
 const DATE = { width: 250, largest: 38, advance: 0.6 };
 
-export function marginLines(
-  address: Address | null,
-  takenAt: string,
-): Record<'name' | 'romanised' | 'date', Line> {
+export function marginLines({
+  address,
+  takenAt,
+}: Inscription): Record<'name' | 'romanised' | 'date', Line> {
   return {
     name: fit(placeName(address), NAME),
     romanised: fit(romanisedLine(address) ?? '', ROMANISED),

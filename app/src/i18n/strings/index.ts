@@ -3,6 +3,7 @@
 export { auth } from './auth';
 export { blocks } from './blocks';
 export { comments } from './comments';
+export { camera } from './camera';
 export { common } from './common';
 export { crash } from './crash';
 export { errors } from './errors';

@@ -1,0 +1,59 @@
+import { PRINT } from '@kochi/domain';
+import { type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
+import { useStore } from 'zustand';
+import type { Facing, ViewfinderProps } from './contracts';
+import { simulator } from './simulator.web';
+import { isDenial, openSampleScene, openWebcam } from './webcam.web';
+
+export function Viewfinder({ ref, facing, active, onStatus }: ViewfinderProps): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const sampleScene = useStore(simulator, simulation => simulation.sampleScene);
+
+  useImperativeHandle(ref, () => ({ takePhoto: async () => grabSquare(video.current!, facing) }));
+
+  useEffect(() => {
+    if (!active) return;
+    let wanted = true;
+    const opening = sampleScene ? openSampleScene() : openWebcam(facing);
+    opening.then(
+      stream => wanted && (video.current!.srcObject = stream),
+      error => wanted && onStatus(isDenial(error) ? 'denied' : 'failed'),
+    );
+    return () => {
+      wanted = false;
+      onStatus('waiting');
+      opening.then(stop, () => {});
+    };
+  }, [active, facing, sampleScene, onStatus]);
+
+  return (
+    <video
+      ref={video}
+      autoPlay
+      muted
+      playsInline
+      aria-hidden
+      onLoadedData={() => onStatus('live')}
+      style={{ ...FILL, scale: `${mirror(facing)} 1` }}
+    />
+  );
+}
+
+const FILL = { width: '100%', height: '100%', objectFit: 'cover' } as const;
+
+/** As on a phone, the front camera is a mirror, in the viewfinder and in the photo. */
+const mirror = (facing: Facing): number => (facing === 'front' ? -1 : 1);
+
+const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
+
+function grabSquare(video: HTMLVideoElement, facing: Facing): string {
+  const { videoWidth: width, videoHeight: height } = video;
+  const side = PRINT.photoSide;
+  const zoom = side / Math.min(width, height);
+  const canvas = Object.assign(document.createElement('canvas'), { width: side, height: side });
+  const context = canvas.getContext('2d')!;
+  context.imageSmoothingQuality = 'high';
+  context.setTransform(mirror(facing) * zoom, 0, 0, zoom, side / 2, side / 2);
+  context.drawImage(video, -width / 2, -height / 2);
+  return canvas.toDataURL('image/jpeg', 0.95);
+}
