@@ -86,8 +86,10 @@ function stemOf(label: string, towns: Town[]): Match {
     .find(Boolean);
 }
 
+/** Hamlets are the least sure, so the coarsest wins: the whole before its upper or lower part. */
 function hamletOf(label: string, hamlets: Town[]): Match {
-  return beginnings(label)
+  return [label.replace(/^[上下]/, ''), label]
+    .flatMap(beginnings)
     .map(beginning => hamlets.find(({ key }) => key === beginning))
     .find(Boolean);
 }

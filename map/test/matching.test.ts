@@ -49,6 +49,10 @@ describe('a census label', () => {
     expect(names('昭和 弘見笠木', '弘見', '昭和 弘見笠木')).toBe('昭和 弘見');
   });
 
+  test('gives a whole hamlet rather than its upper or lower part', () => {
+    expect(names('下土居 上組', '用居', '土居 下土居 上組')).toBe('土居 上組');
+  });
+
   test('that is doubtful gives nothing', () => {
     expect(names('丙 乙平松 無人 吾桑', '吾井郷 桑田山', '平松')).toBe('- - - -');
     expect(names('北町', '', '北町')).toBe('-');
