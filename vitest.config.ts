@@ -19,6 +19,15 @@ export default defineConfig({
         extends: true,
         test: { name: 'reference', include: [`{domain,map,server}/test/${REFERENCE}`] },
       },
+      {
+        test: {
+          name: 'native',
+          include: ['app/checks/*.check.ts'],
+          // Bundling a whole app with a cold cache takes minutes on a small machine.
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
+        },
+      },
     ],
   },
 });
