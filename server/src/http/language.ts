@@ -5,7 +5,9 @@ import type { FastifyRequest } from 'fastify';
 export function languageOf(request: FastifyRequest): Language {
   const header = request.headers['accept-language'] ?? '';
   const wishes = header.toLowerCase().split(',').map(readWish);
-  const best = wishes.sort((a, b) => b.weight - a.weight).find(wish => wish.language);
+  const best = wishes
+    .sort((a, b) => b.weight - a.weight)
+    .find(wish => wish.language && wish.weight > 0);
   return best?.language ?? 'en';
 }
 

@@ -1,5 +1,6 @@
 export * from './client';
 export * from './clock';
+export * from './command';
 export * from './database';
 export * from './prints';
 export * from './scene';

@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { expect, onTestFinished } from 'vitest';
+import { eventually } from './socket';
+
+const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
+
+/** Runs the `kochi` command from its sources, with no settings but those given. */
+export function kochi(args: string[], env: Record<string, string | undefined>) {
+  const child = spawn(process.execPath, ['--import', 'tsx', CLI, ...args], {
+    env: { PATH: process.env.PATH, MAP_SOURCES: 'starter', PORT: '0', ...env },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', text => (output += text));
+  const ended = once(child, 'close').then(([code]) => ({ code, output }));
+  onTestFinished(async () => {
+    child.kill('SIGKILL');
+    await ended;
+  });
+
+  /** Waits for the output to match, and returns the match. */
+  const printed = (pattern: RegExp) =>
+    eventually(() => {
+      expect(output).toMatch(pattern);
+      return pattern.exec(output)![0];
+    });
+  return { child, ended, printed, address: () => printed(/http:\/\/127\.0\.0\.1:\d+/) };
+}
