@@ -11,7 +11,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'standalone',
-          include: ['{domain,map,server,bench}/test/**/*.test.ts'],
+          include: ['{domain,map,server,bench,app/integration}/test/**/*.test.ts'],
           exclude: [REFERENCE],
         },
       },
