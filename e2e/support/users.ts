@@ -54,3 +54,10 @@ export async function createUser(server: Server, name: string) {
 }
 
 export type User = Awaited<ReturnType<typeof createUser>>;
+
+/** Posts one after another, and returns the posts newest first, as a grid shows them. */
+export async function postMany(user: User, count: number) {
+  const posts = [];
+  while (posts.length < count) posts.unshift(await user.post());
+  return posts;
+}

@@ -11,11 +11,18 @@ interface PagedQuery<Item> {
   getNextPageParam: (page: Page<Item>) => Cursor;
 }
 
+export async function fetchPage<Item>(
+  path: string,
+  params: object,
+  signal: AbortSignal,
+): Promise<Page<Item>> {
+  return (await http.get<Page<Item>>(path, { params, signal })).data;
+}
+
 /** The options with which `useInfiniteQuery` walks any list of the API. */
 export function pagedQuery<Item>(path: string, params: object = {}): PagedQuery<Item> {
   return {
-    queryFn: async ({ pageParam: cursor, signal }) =>
-      (await http.get<Page<Item>>(path, { params: { ...params, cursor }, signal })).data,
+    queryFn: ({ pageParam: cursor, signal }) => fetchPage(path, { ...params, cursor }, signal),
     initialPageParam: null,
     getNextPageParam: page => page.next_cursor,
   };

@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useProfileSync } from '../auth/useProfileSync';
 import { useQueue } from '../queue';
+import { useRealtime } from '../realtime/useRealtime';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MyPageScreen } from '../screens/myPage/MyPageScreen';
 import type { TabRoutes } from './routes';
@@ -15,6 +16,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...pro
 export function Tabs(): ReactElement {
   useProfileSync();
   useQueue();
+  useRealtime();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />

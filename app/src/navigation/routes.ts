@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
-  Home: undefined;
+  Home: { fromTop: boolean } | undefined;
   MyPage: undefined;
 };
 

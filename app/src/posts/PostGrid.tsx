@@ -1,5 +1,6 @@
-import type { Post } from '@kochi/domain';
+import type { Page, Post } from '@kochi/domain';
 import { useNavigation } from '@react-navigation/native';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,19 +13,37 @@ import { StatePill } from './StatePill';
 
 const COLUMNS = 3;
 
-interface Props extends Omit<PagedListProps<Post>, 'renderItem'> {
+/** A page far from view may let go of its posts, and keep only their ids. */
+export interface GridPage extends Page<Post> {
+  releasedIds?: string[];
+}
+
+/** A post, or the place of a released one. */
+export type Cell = Post | { id: string };
+
+const cellsOf = (page: GridPage): Cell[] => page.releasedIds?.map(id => ({ id })) ?? page.items;
+
+/** Keyed by its posts, every row would be built anew whenever one post came or went. */
+const keyByPlace = (_cell: Cell, index: number): string => String(index);
+
+interface Props extends Omit<PagedListProps<Cell>, 'renderItem' | 'query' | 'itemsOf'> {
+  query: UseInfiniteQueryResult<InfiniteData<GridPage>>;
   /** Draws a control under each tile. Keep it stable, so that tiles are not drawn again. */
   renderAction?: (post: Post) => ReactElement;
 }
 
 export function PostGrid({ renderAction, ...list }: Props): ReactElement {
   return (
-    <PagedList
+    <PagedList<Cell, GridPage>
       windowSize={7}
       contentContainerStyle={styles.grid}
       {...list}
       numColumns={COLUMNS}
-      renderItem={({ item }) => <Tile post={item} renderAction={renderAction} />}
+      itemsOf={cellsOf}
+      keyExtractor={keyByPlace}
+      renderItem={({ item }) =>
+        'author' in item ? <Tile post={item} renderAction={renderAction} /> : <VacantTile />
+      }
     />
   );
 }
@@ -48,6 +67,14 @@ const Tile = memo(function PostTile({
     </View>
   );
 });
+
+function VacantTile(): ReactElement {
+  return (
+    <View style={styles.cell}>
+      <PrintImage />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   grid: { padding: space.sm },

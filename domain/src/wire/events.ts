@@ -24,7 +24,13 @@ export type LiveEvent = z.infer<typeof liveEvent>;
 
 /** A client cannot see protocol pings, so it may send `ping` and is answered `pong`. */
 export type ClientMessage = SocketAuth | { type: 'ping' };
-export type ServerMessage = LiveEvent | { type: 'ready' } | { type: 'pong' };
+
+export const serverMessage = z.discriminatedUnion('type', [
+  liveEvent,
+  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('pong') }),
+]);
+export type ServerMessage = z.infer<typeof serverMessage>;
 
 /** Close codes after which the client should check its account rather than just reconnect. */
 export const SOCKET_CLOSE = { unauthenticated: 4401, suspended: 4403 } as const;

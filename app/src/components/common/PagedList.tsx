@@ -4,12 +4,18 @@ import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, RefreshControl, StyleSheet } from 'react-native';
 import { ApiError } from '../../api/ApiError';
+import { tryToReconnect } from '../../connectivity/serverCheck';
 import { useTheme } from '../../styles/theme';
 import { Button } from './Button';
 import { LoadFailure, Loading } from './Placeholder';
 
-export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'onRefresh'> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+export interface PagedListProps<Item, Loaded extends Page<Item> = Page<Item>> extends Omit<
+  FlatListProps<Item>,
+  'data' | 'onRefresh'
+> {
+  query: UseInfiniteQueryResult<InfiniteData<Loaded>>;
+  /** What a page puts in the list. By default, its items. Keep it stable. */
+  itemsOf?: (page: Loaded) => Item[];
   /** Shown when the list has loaded and holds nothing. */
   empty: ReactElement;
   /** What pulling down does. By default it refetches. */
@@ -21,22 +27,26 @@ export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' |
 
 const OFFLINE = new ApiError('unreachable');
 
+const ownItems = <Item,>(page: Page<Item>): Item[] => page.items;
+
 /** A list from the API, with paging, pull to refresh, and its loading, failed and empty states. */
-export function PagedList<Item extends { id: string }>({
+export function PagedList<Item extends { id: string }, Loaded extends Page<Item> = Page<Item>>({
   query,
+  itemsOf = ownItems,
   empty,
   tail,
   onRefresh = query.refetch,
   contentContainerStyle,
   ...rest
-}: PagedListProps<Item>): ReactElement {
+}: PagedListProps<Item, Loaded>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [pulled, setPulled] = useState(false);
-  const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
+  const items = useMemo(() => query.data?.pages.flatMap(itemsOf) ?? [], [query.data, itemsOf]);
   const failure = query.isPaused ? OFFLINE : query.error;
 
   async function refresh(): Promise<void> {
+    tryToReconnect();
     setPulled(true);
     await onRefresh().finally(() => setPulled(false));
   }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { tryToReconnect } from '../../connectivity/serverCheck';
 import { corner, space, themedStyles, useTheme } from '../../styles/theme';
 import { errorText } from '../../utils/errorText';
 import { Button } from './Button';
@@ -40,7 +41,14 @@ export function LoadFailure({
   const { t } = useTranslation();
   return (
     <Placeholder icon="cloud-offline-outline" text={errorText(error)}>
-      <Button kind="outlined" label={t('common.retry')} onPress={() => onRetry()} />
+      <Button
+        kind="outlined"
+        label={t('common.retry')}
+        onPress={() => {
+          tryToReconnect();
+          onRetry();
+        }}
+      />
     </Placeholder>
   );
 }

@@ -1,5 +1,6 @@
 import { PRINT } from '@kochi/domain';
-import { type ReactElement, useState } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { themedStyles } from '../../styles/theme';
 import { Icon } from './Icon';
@@ -19,6 +20,8 @@ interface Props {
 export function PrintImage({ uri, previewUri, onError, label, style }: Props): ReactElement {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
+  // What failed for lack of a network gets another try when it returns.
+  useEffect(() => onlineManager.subscribe(online => online && setFailedUri(undefined)), []);
   return (
     <View style={[styles.print, style]}>
       {failedUri === uri && <Icon name="image-outline" size={28} color="inkMuted" />}

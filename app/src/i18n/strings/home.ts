@@ -4,8 +4,8 @@ export const home = {
     ja: 'まだ写真がありません。高知で最初の一枚を撮りましょう。',
   },
   offline: {
-    en: 'No connection. Showing what was loaded earlier.',
-    ja: '接続できません。前回読み込んだ内容を表示しています。',
+    en: 'No connection. What you see may be out of date.',
+    ja: '接続できません。表示内容が最新でない場合があります。',
   },
   notRefreshed: {
     en: 'Could not load new photos. Tap to try again.',

@@ -8,7 +8,7 @@ import { pagedQuery } from '../../api/paging';
 import { queryKeys } from '../../api/queryKeys';
 import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/layout/Screen';
-import { PostGrid } from '../../posts/PostGrid';
+import { type Cell, PostGrid } from '../../posts/PostGrid';
 import { DeletePostButton } from './components/DeletePostButton';
 import { PageTop } from './components/PageTop';
 import { refreshMyPage, refreshNotices } from './refreshMyPage';
@@ -21,7 +21,7 @@ export function MyPageScreen(): ReactElement {
     queryKey: queryKeys.ownPosts,
     ...pagedQuery<Post>('/me/posts'),
   });
-  const grid = useRef<FlatList<Post>>(null);
+  const grid = useRef<FlatList<Cell>>(null);
   useScrollToTop(grid);
   useFocusEffect(refreshNotices);
 
