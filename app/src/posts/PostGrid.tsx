@@ -1,6 +1,5 @@
 import type { Page, Post } from '@kochi/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,27 +13,27 @@ import { StatePill } from './StatePill';
 const COLUMNS = 3;
 
 /** A page far from view may let go of its posts, and keep only their ids. */
-export interface GridPage extends Page<Post> {
+export interface GridPage<Item = Post> extends Page<Item> {
   releasedIds?: string[];
 }
 
 /** A post, or the place of a released one. */
 export type Cell = Post | { id: string };
 
-const cellsOf = (page: GridPage): Cell[] => page.releasedIds?.map(id => ({ id })) ?? page.items;
+const cellsOf = (page: GridPage<Cell>): Cell[] =>
+  page.releasedIds?.map(id => ({ id })) ?? page.items;
 
 /** Keyed by its posts, every row would be built anew whenever one post came or went. */
 const keyByPlace = (_cell: Cell, index: number): string => String(index);
 
-interface Props extends Omit<PagedListProps<Cell>, 'renderItem' | 'query' | 'itemsOf'> {
-  query: UseInfiniteQueryResult<InfiniteData<GridPage>>;
+interface Props extends Omit<PagedListProps<Cell>, 'renderItem' | 'itemsOf'> {
   /** Draws a control under each tile. Keep it stable, so that tiles are not drawn again. */
   renderAction?: (post: Post) => ReactElement;
 }
 
 export function PostGrid({ renderAction, ...list }: Props): ReactElement {
   return (
-    <PagedList<Cell, GridPage>
+    <PagedList
       windowSize={7}
       contentContainerStyle={styles.grid}
       {...list}

@@ -9,13 +9,10 @@ import { useTheme } from '../../styles/theme';
 import { Button } from './Button';
 import { LoadFailure, Loading } from './Placeholder';
 
-export interface PagedListProps<Item, Loaded extends Page<Item> = Page<Item>> extends Omit<
-  FlatListProps<Item>,
-  'data' | 'onRefresh'
-> {
-  query: UseInfiniteQueryResult<InfiniteData<Loaded>>;
+export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'onRefresh'> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
   /** What a page puts in the list. By default, its items. Keep it stable. */
-  itemsOf?: (page: Loaded) => Item[];
+  itemsOf?: (page: Page<Item>) => Item[];
   /** Shown when the list has loaded and holds nothing. */
   empty: ReactElement;
   /** What pulling down does. By default it refetches. */
@@ -30,7 +27,7 @@ const OFFLINE = new ApiError('unreachable');
 const ownItems = <Item,>(page: Page<Item>): Item[] => page.items;
 
 /** A list from the API, with paging, pull to refresh, and its loading, failed and empty states. */
-export function PagedList<Item extends { id: string }, Loaded extends Page<Item> = Page<Item>>({
+export function PagedList<Item extends { id: string }>({
   query,
   itemsOf = ownItems,
   empty,
@@ -38,7 +35,7 @@ export function PagedList<Item extends { id: string }, Loaded extends Page<Item>
   onRefresh = query.refetch,
   contentContainerStyle,
   ...rest
-}: PagedListProps<Item, Loaded>): ReactElement {
+}: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [pulled, setPulled] = useState(false);
