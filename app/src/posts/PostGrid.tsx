@@ -70,7 +70,7 @@ const Tile = memo(function PostTile({
 function VacantTile(): ReactElement {
   return (
     <View style={styles.cell}>
-      <PrintImage />
+      <PrintImage uri={undefined} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { OfflineBanner } from '../../../connectivity/OfflineBanner';
 import { useOffline } from '../../../connectivity/useOffline';
+import { WaitingBanner } from '../../../queue';
 import { space } from '../../../styles/theme';
 
 interface Props {
@@ -11,13 +12,14 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Says why the grid may be out of date. */
+/** Says why the grid may be out of date, and which photos have yet to reach it. */
 export function FeedBanners({ refreshFailed, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const offline = useOffline();
   return (
     <>
       <OfflineBanner style={styles.banner} />
+      <WaitingBanner style={styles.banner} />
       {refreshFailed && !offline && (
         <Banner
           icon="refresh-outline"
