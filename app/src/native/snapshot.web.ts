@@ -4,6 +4,8 @@ import type { View } from 'react-native';
 
 export const snapshotPixel = (): number => 1;
 
+export const textShadowRadius = (length: number): number => length;
+
 export async function snapshotPrint(view: View): Promise<string> {
   const print = view as unknown as HTMLElement;
   const canvas = await html2canvas(print, {

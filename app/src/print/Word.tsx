@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { textShadowRadius } from '../native/snapshot';
 import { PRINT_FONTS, WORD } from './lettering';
 
 const SIZE = 216;
@@ -25,7 +26,7 @@ export function Word({ pixel }: { pixel: number }): ReactElement {
                 // Android clips a shadow to its text's box.
                 lineHeight: SIZE * 2 * pixel,
                 textShadowColor,
-                textShadowRadius: blur * pixel,
+                textShadowRadius: textShadowRadius(blur * pixel),
                 textShadowOffset: { width: 0, height: drop * pixel },
               },
             ]}
