@@ -3,6 +3,8 @@ import { watchFixes } from '../../../native/location';
 
 /** On Android, high accuracy means satellites only, and those do not reach indoors. */
 const SATELLITES = { satellites: true, patienceMs: 10_000 };
+/** With no signal to help it, a receiver needs half a minute of unbroken listening to find itself. */
+const COLD_SATELLITES = { satellites: true, patienceMs: 45_000 };
 const TOWERS = { satellites: false, patienceMs: 5000 };
 
 /** A phone's first fix is often rough, and a better one follows within moments. */
@@ -11,8 +13,8 @@ const SETTLING_MS = 2000;
 type Finding = Fix | 'denied' | 'off' | 'timeout';
 
 /** One fresh fix, precise if that can be had. The device stops looking once `signal` aborts. */
-export async function findFix(signal: AbortSignal): Promise<Finding> {
-  const finding = await listen(SATELLITES, signal);
+export async function findFix(signal: AbortSignal, afterTimeout = false): Promise<Finding> {
+  const finding = await listen(afterTimeout ? COLD_SATELLITES : SATELLITES, signal);
   return finding === 'timeout' ? listen(TOWERS, signal) : finding;
 }
 

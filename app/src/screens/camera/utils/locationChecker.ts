@@ -29,7 +29,7 @@ export class LocationChecker {
     this.round = new AbortController();
     const { signal } = this.round;
     this.send({ type: 'refreshing' });
-    const event = await survey(signal);
+    const event = await survey(this.store.getState(), signal);
     if (signal.aborted) return;
     this.send(event);
     const delay = this.store.getState().state === 'error' ? REFRESH_AFTER_ERROR_MS : REFRESH_MS;
@@ -62,9 +62,10 @@ export class LocationChecker {
   }
 }
 
-async function survey(signal: AbortSignal): Promise<LocationEvent> {
+async function survey(last: LocationCheck, signal: AbortSignal): Promise<LocationEvent> {
+  const afterTimeout = last.state === 'error' && last.problem === 'timeout';
   const access = await locationAccess();
-  const finding = access === 'precise' ? await findFix(signal) : access;
+  const finding = access === 'precise' ? await findFix(signal, afterTimeout) : access;
   if (finding === 'denied') return { type: 'denied' };
   if (typeof finding === 'string') return { type: 'failed', problem: finding };
 
