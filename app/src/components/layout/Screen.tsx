@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { revealFocusedField } from '../../native/focusedField';
 import { space, themedStyles, TOUCH_TARGET } from '../../styles/theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -28,16 +29,24 @@ export function Screen({ title, tab, action, scroll, footer, children }: Props):
     <SafeAreaView style={styles.page} edges={tab ? ['top', 'left', 'right'] : undefined}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && <Header title={title} tab={tab} action={action} />}
-        {scroll ? (
-          <ScrollView contentContainerStyle={styles.column} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        {scroll ? <Column>{children}</Column> : <View style={styles.fill}>{children}</View>}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>
+  );
+}
+
+function Column({ children }: Pick<Props, 'children'>): ReactElement {
+  const column = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={column}
+      contentContainerStyle={useStyles().column}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => revealFocusedField(column.current, nativeEvent.layout.height)}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
