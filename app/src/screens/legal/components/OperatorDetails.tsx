@@ -13,6 +13,7 @@ export function OperatorDetails(): ReactElement {
     queryFn: ({ signal }) => fetchOperator(signal),
     // Offline, say so at once instead of waiting for the network.
     networkMode: 'always',
+    refetchOnReconnect: true,
     retry: false,
   });
   if (data) return <Section {...operatorSection(data)} />;
