@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { ensureMap, loadGeocoder } from '@kochi/map';
 import { type Mailer, printMail, smtpMailer } from './accounts/mail';
@@ -10,6 +12,7 @@ import type { Settings } from './settings';
 
 // This file and its bundle are both two folders below the project's root.
 const PREVIEW_FOLDER = fileURLToPath(new URL('../../dist/preview', import.meta.url));
+const IS_CHECKOUT = existsSync(new URL('../../server/src', import.meta.url));
 const LOOPBACK = '127.0.0.1';
 
 /** The production API alone. */
@@ -33,6 +36,8 @@ async function assemble(
     sources: settings.MAP_SOURCES,
     allowStarter,
     log: console.log,
+    // A checkout shares its map with the phone build. An installed package may be read-only.
+    buildFolder: IS_CHECKOUT ? undefined : path.join(settings.DATA_DIR, 'map'),
   }).catch((error: Error) => {
     throw new OperatorError(error.message);
   });
