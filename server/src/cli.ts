@@ -1,6 +1,7 @@
 import { admin } from './admin/command';
 import { serve, start } from './launch';
 import { OperatorError } from './operatorError';
+import { isOutage } from './outage';
 import { readSettings, type Settings } from './settings';
 
 const USAGE = `Usage: kochi COMMAND
@@ -19,6 +20,7 @@ try {
   else if (['help', '--help', '-h'].includes(name)) console.log(USAGE);
   else throw new OperatorError(USAGE);
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  const isExpected = error instanceof OperatorError || isOutage(error);
+  console.error(isExpected && error instanceof Error ? error.message : error);
   process.exit(1);
 }

@@ -6,13 +6,23 @@ export interface AccessChanged {
   user_id: string;
 }
 
-export type BusEvent = LiveEvent | AccessChanged;
+/** Any events may have been missed, `access.changed` too: what was learnt before cannot be trusted. */
+export const GAP = { type: 'gap' } as const;
+
+export type BusEvent = LiveEvent | AccessChanged | typeof GAP;
 export type Listener = (events: BusEvent[]) => void;
 
 /** Carries the events of each write, together, once that write is committed. */
 export interface EventBus {
   publish: Listener;
   subscribe(listener: Listener): void;
+}
+
+/** Deleting a large account makes more. Starting afresh is then cheaper for everyone. */
+const EVENTS_PER_WRITE = 500;
+
+export function condense(events: BusEvent[]): BusEvent[] {
+  return events.length <= EVENTS_PER_WRITE ? events : [GAP];
 }
 
 export function createEventBus(): EventBus {

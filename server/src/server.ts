@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { Writable } from 'node:stream';
 import type { Geocoder } from '@kochi/map';
 import type { Mailer } from './accounts/mail';
@@ -25,7 +24,7 @@ import { postRoutes } from './posts/routes';
 import { realtimeRoutes } from './realtime/routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
-import { createDiskStore } from './storage/diskStore';
+import { openStore } from './storage/openStore';
 import { sweepRegularly } from './sweep';
 
 const FEATURES: ((api: Api, services: Services) => void | Promise<void>)[] = [
@@ -65,14 +64,14 @@ export async function createServer({ logStream, ...parts }: ServerParts): Promis
   // Close hooks run last to first, so the database outlives all that uses it.
   api.addHook('onClose', () => database.close());
 
-  const store = createDiskStore(path.join(settings.DATA_DIR, 'media'));
+  const store = await openStore(settings, database);
   const services: Services = {
     ...parts,
     bus,
     database,
     files: createImageFiles(database, store, api.log),
     links: await loadImageLinks(database.read, settings.PUBLIC_URL),
-    limits: await createRateLimits(api, settings),
+    limits: await createRateLimits(api, settings, database),
   };
 
   guardRoutes(api, database);

@@ -29,6 +29,16 @@ const schema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/kochi')
     .optional(),
+  S3_ENDPOINT: address(/^https?$/, 'https://s3.example.com')
+    .refine(url => !url.includes('@'), 'must not hold the keys: they have settings of their own')
+    .optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, 'must be a bucket’s name, like kochi-media')
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   PUBLIC_URL: address(/^https?$/, 'https://kochi.example.com')
     .transform(url => url.replace(/\/+$/, ''))
     .optional(),
@@ -48,7 +58,31 @@ const schema = z.object({
   OPERATOR_CONTACT: z.string().optional(),
 });
 
+const S3_REQUIRED = [
+  'S3_ENDPOINT',
+  'S3_BUCKET',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+
 export type Settings = z.infer<typeof schema>;
+export type S3Settings = Settings & Record<(typeof S3_REQUIRED)[number], string>;
+
+export function usesS3(settings: Settings): settings is S3Settings {
+  return S3_REQUIRED.every(name => settings[name]);
+}
+
+/** With only some of them, images would quietly go to the local disk. */
+const complete = schema.superRefine((settings, context) => {
+  if (!S3_REQUIRED.some(name => settings[name])) return;
+  for (const name of S3_REQUIRED.filter(each => !settings[each])) {
+    context.addIssue({
+      code: 'custom',
+      path: [name],
+      message: 'must be set with the other S3 settings',
+    });
+  }
+});
 
 function choice<const Value extends string>(values: Value[]): z.ZodType<Value, string> {
   return z
@@ -60,7 +94,7 @@ function choice<const Value extends string>(values: Value[]): z.ZodType<Value, s
 /** Reads the settings from environment variables. A blank variable counts as unset. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = schema.safeParse(Object.fromEntries(given));
+  const result = complete.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const faults = result.error.issues.map(issue => `${issue.path.join('.')} ${issue.message}.`);
   throw new OperatorError(faults.join('\n'));

@@ -1,6 +1,7 @@
 import { deleteExpiredResetCodes } from './accounts/resetCodes';
 import { endExpiredSessions } from './accounts/sessions';
 import type { Api } from './http/api';
+import { deleteExpiredTallies } from './http/tallies';
 import { discardStaleUploads, listDueDiscards } from './media/queries';
 import type { Services } from './services';
 import { MINUTE } from './time';
@@ -12,6 +13,7 @@ export async function sweep({ database, files }: Services): Promise<void> {
     await endExpiredSessions(tx);
     await deleteExpiredResetCodes(tx);
   });
+  await database.write(deleteExpiredTallies);
   await files.purge(await listDueDiscards(database.read));
   await database.scrub();
 }

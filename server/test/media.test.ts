@@ -150,7 +150,7 @@ describe('sweeping', () => {
     const server = await startServer();
     const user = await server.signUp();
     const mend = breakStore(server);
-    expect((await user.upload()).status).toBeGreaterThanOrEqual(500);
+    expect(outcome(await user.upload())).toBe('503 unavailable');
     mend();
     expect(await server.db.selectFrom('uploads').selectAll().execute()).toEqual([]);
     expect(outcome(await user.upload())).toBe('201');

@@ -144,7 +144,7 @@ describe('a socket cannot hold the server’s memory', () => {
   test('a flood of events from one write sends clients to catch up instead', async () => {
     const server = await startServer();
     const { closed } = await listen(await server.signUp());
-    server.services.bus.publish(likeEvents(501));
+    await server.services.database.write(async tx => likeEvents(501).forEach(tx.publish));
     expect(await closed).toBe(1013);
   });
 });

@@ -1,10 +1,9 @@
-import path from 'node:path';
-import type { BusEvent, Listener } from '../events';
+import { type BusEvent, condense, type Listener } from '../events';
 import type { Settings } from '../settings';
 import type { Engine } from './engine';
 import { openPostgres } from './postgres';
 import type { Db } from './schema';
-import { openSqlite } from './sqlite';
+import { openSqlite, sqliteFile } from './sqlite';
 
 export interface Tx {
   db: Db;
@@ -20,23 +19,31 @@ export interface Database extends Pick<Engine, 'read' | 'scrub' | 'close'> {
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
 }
 
-/** Opens the configured database and brings its tables up to date. */
+const takesAccessAway = ({ type }: BusEvent): boolean =>
+  type === 'access.changed' || type === 'gap';
+
+/**
+ * Opens the configured database and brings its tables up to date. `publish` is given the events of
+ * every process's writes.
+ */
 export async function openDatabase(settings: Settings, publish: Listener): Promise<Database> {
-  const engine = settings.DATABASE_URL
-    ? openPostgres(settings.DATABASE_URL)
-    : openSqlite(path.join(settings.DATA_DIR, 'kochi.sqlite'));
-  await engine.migrate();
+  const { read, transact, peers, scrub, close } = settings.DATABASE_URL
+    ? await openPostgres(settings.DATABASE_URL, publish)
+    : await openSqlite(sqliteFile(settings.DATA_DIR));
 
   return {
-    read: engine.read,
-    scrub: engine.scrub,
-    close: engine.close,
+    read,
+    scrub,
+    close,
     async write(work) {
-      let events: BusEvent[] = [];
-      const result = await engine.transact(db => {
-        events = [];
-        return work({ db, publish: event => events.push(event) });
+      const { result, events } = await transact(async db => {
+        const made: BusEvent[] = [];
+        const result = await work({ db, publish: event => made.push(event) });
+        const events = condense(made);
+        if (peers && events.some(takesAccessAway)) await peers.tellOnCommit(db, events);
+        return { result, events };
       });
+      if (!events.some(takesAccessAway)) peers?.tellSoon(events);
       if (events.length > 0) publish(events);
       return result;
     },

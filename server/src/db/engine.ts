@@ -1,3 +1,4 @@
+import type { BusEvent } from '../events';
 import { hasCode } from '../hasCode';
 import type { Db } from './schema';
 
@@ -6,10 +7,19 @@ export interface Engine {
   /** Sees committed data only. */
   read: Db;
   transact<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
-  migrate(): Promise<void>;
+  /** Absent where one process has the database to itself. */
+  peers?: Peers;
   /** Drops the copies of deleted rows that the engine keeps in its log. */
   scrub(): Promise<void>;
   close(): Promise<void>;
+}
+
+/** Tells the other server processes of this one's events. */
+export interface Peers {
+  /** As part of the transaction, so that not even a crash can come between the two. Costly. */
+  tellOnCommit(db: Db, events: BusEvent[]): Promise<void>;
+  /** Shortly, in one batch with other writes' events. */
+  tellSoon(events: BusEvent[]): void;
 }
 
 const MISSING_PARENT = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];

@@ -86,6 +86,8 @@ export interface Schema {
     reason: ReportReason | null;
     undone_at: string | null;
   };
+  /** Requests counted against a rate limit, under a hash of the rule and whom it counts. */
+  tallies: { id: string; count: number; resets_at: string };
   secrets: { name: string; value: string };
 }
 

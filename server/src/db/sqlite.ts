@@ -16,7 +16,11 @@ const withoutRowLocks: KyselyPlugin = {
   transformResult: async ({ result }) => result,
 };
 
-export function openSqlite(file: string): Engine {
+export function sqliteFile(dataFolder: string): string {
+  return path.join(dataFolder, 'kochi.sqlite');
+}
+
+export async function openSqlite(file: string): Promise<Engine> {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
   const writer = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   writer.pragma('journal_mode = WAL');
@@ -30,11 +34,11 @@ export function openSqlite(file: string): Engine {
   const writes = queriesOn(writer).withPlugin(withoutRowLocks);
   const commits = createGroupCommit(writer);
   const transact: Engine['transact'] = work => commits.add(() => work(writes));
+  await transact(db => migrate(db, 'sqlite'));
 
   return {
     read,
     transact,
-    migrate: () => transact(db => migrate(db, 'sqlite')),
     scrub: () => commits.between(() => truncateLog(writer)),
     close: () =>
       commits.between(() => {
@@ -45,7 +49,7 @@ export function openSqlite(file: string): Engine {
 }
 
 /** Prepares each distinct statement once. */
-function queriesOn(connection: Sqlite.Database): Db {
+export function queriesOn(connection: Sqlite.Database): Db {
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (sql: string): Sqlite.Statement => {
     const statement = statements.get(sql) ?? connection.prepare(sql);

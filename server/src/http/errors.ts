@@ -1,9 +1,11 @@
 import { type ErrorCode, type ErrorReply, ERRORS, isErrorCode, type Language } from '@kochi/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isMissingParent } from '../db/engine';
+import { isOutage } from '../outage';
 import { languageOf } from './language';
 import { Refusal } from './refusal';
 
+const OUTAGE_RETRY_SECONDS = 5;
 const BY_STATUS: Partial<Record<number, ErrorCode>> = {
   404: 'not_found',
   408: 'request_timeout',
@@ -14,6 +16,7 @@ const BY_STATUS: Partial<Record<number, ErrorCode>> = {
 /** Answers every failure in the API's one error form. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalToSend(error, request);
+  if (refusal.code === 'unavailable') reply.header('retry-after', OUTAGE_RETRY_SECONDS);
   reply.code(ERRORS[refusal.code].status).send(errorBody(refusal, languageOf(request)));
 }
 
@@ -31,6 +34,7 @@ function errorBody({ code, field }: Refusal, language: Language): ErrorReply {
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (isOutage(error)) return new Refusal('unavailable');
   const issue = error.validation?.[0];
   if (issue) {
     // An id that is not well formed names nothing.

@@ -1,25 +1,23 @@
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { identityKey, type ResetBody } from '@kochi/domain';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Database } from '../db/database';
 import type { Settings } from '../settings';
 import { DAY, HOUR, MINUTE } from '../time';
 import type { Api } from './api';
-import { Refusal } from './refusal';
+import { databaseTally, memoryTally, type Rule, type Tally, TooMany } from './tallies';
 
-const KEYS_KEPT = 50_000;
-
-type KeyOf = (request: FastifyRequest) => string;
+type KeyOf = Rule['keyGenerator'];
 
 const address: KeyOf = request => normalizeIP(request.ip);
 const account: KeyOf = request => request.caller.id;
 const email: KeyOf = request => identityKey((request.body as ResetBody).email);
 const emailAtAddress: KeyOf = request => `${email(request)} ${address(request)}`;
 
-const per = (keyGenerator: KeyOf, max: number, timeWindow: number) => ({
+const per = (keyGenerator: KeyOf, max: number, timeWindow: number): Rule => ({
   keyGenerator,
   max,
   timeWindow,
-  cache: KEYS_KEPT,
 });
 
 /** A mobile carrier puts thousands of people behind one address, so those limits are wide. */
@@ -45,6 +43,9 @@ const RULES = {
 
 export type Action = keyof typeof RULES;
 
+/** These are too frequent to cost a write, so each process counts them for itself. */
+const COUNTED_IN_MEMORY: string[] = ['geocode', 'like', 'comment', 'socket'] satisfies Action[];
+
 export interface RateLimits {
   /** Route hooks that count the request and refuse it past a limit: `{ preHandler: count(…) }`. */
   count(action: Action): ((request: FastifyRequest, reply: FastifyReply) => Promise<void>)[];
@@ -52,23 +53,31 @@ export interface RateLimits {
   refund(action: Action, request: FastifyRequest): Promise<void>;
 }
 
-export async function createRateLimits(api: Api, settings: Settings): Promise<RateLimits> {
+export async function createRateLimits(
+  api: Api,
+  settings: Settings,
+  database: Database,
+): Promise<RateLimits> {
   await api.register(rateLimit, { global: false });
+  const tallyOf = (action: string, rules: Rule[]): Tally =>
+    COUNTED_IN_MEMORY.includes(action)
+      ? memoryTally(api, rules)
+      : databaseTally(database, action, rules);
   const inForce = settings.RATE_LIMITS === 'on' ? Object.entries(RULES) : [];
-  const tallies = new Map(
-    inForce.map(([action, rules]) => [action, rules.map(rule => api.createRateLimit(rule))]),
-  );
+  const tallies = new Map(inForce.map(([action, rules]) => [action, tallyOf(action, rules)]));
 
   return {
-    count: action =>
-      (tallies.get(action) ?? []).map(tally => async (request, reply) => {
-        const result = await tally(request);
-        if (result.isAllowed || !result.isExceeded) return;
-        reply.header('retry-after', result.ttlInSeconds);
-        throw new Refusal('rate_limited');
-      }),
-    async refund(action, request) {
-      for (const tally of tallies.get(action) ?? []) await tally(request, { refund: true });
+    count(action) {
+      const tally = tallies.get(action);
+      return tally ? [(request, reply) => countOrRefuse(tally, request, reply)] : [];
     },
+    refund: async (action, request) => tallies.get(action)?.refund(request),
   };
+}
+
+function countOrRefuse(tally: Tally, request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  return tally.add(request).catch((error: unknown) => {
+    if (error instanceof TooMany) reply.header('retry-after', error.waitSeconds);
+    throw error;
+  });
 }

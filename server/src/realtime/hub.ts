@@ -7,8 +7,6 @@ import { encode, send } from './connection';
 
 const TRY_AGAIN_LATER = 1013;
 const SOCKETS_PER_ACCOUNT = 20;
-/** Deleting a large account makes more. Reconnecting and refetching is then cheaper for everyone. */
-const EVENTS_PER_WRITE = 500;
 const READY = encode({ type: 'ready' });
 
 interface Member {
@@ -51,13 +49,18 @@ export function createHub({ bus, database, settings }: Services, log: FastifyBas
   }
 
   function broadcast(events: LiveEvent[]): void {
-    const messages = events.length <= EVENTS_PER_WRITE ? events.map(encode) : null;
+    const messages = events.map(encode);
     for (const members of byUser.values()) {
       for (const { socket, ready } of members) {
-        if (!ready) continue;
-        if (messages) messages.forEach(message => send(socket, message));
-        else socket.close(TRY_AGAIN_LATER);
+        if (ready) messages.forEach(message => send(socket, message));
       }
+    }
+  }
+
+  /** Each client reconnects, which checks its session anew, and refetches what it shows. */
+  function dismissAll(): void {
+    for (const members of byUser.values()) {
+      for (const { socket } of members) socket.close(TRY_AGAIN_LATER);
     }
   }
 
@@ -65,6 +68,7 @@ export function createHub({ bus, database, settings }: Services, log: FastifyBas
     const live: LiveEvent[] = [];
     for (const event of events) {
       if (event.type === 'access.changed') byUser.get(event.user_id)?.forEach(check);
+      else if (event.type === 'gap') dismissAll();
       else live.push(event);
     }
     if (live.length > 0) broadcast(live);

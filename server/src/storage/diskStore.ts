@@ -1,11 +1,12 @@
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { hasCode } from '../hasCode';
-import type { MediaStore } from './mediaStore';
+import { type MediaStore, pathOf } from './mediaStore';
 
-/** Files go in subfolders named after their first two characters, to keep each folder small. */
-export function createDiskStore(root: string): MediaStore {
-  const fileOf = (name: string): string => path.join(root, name.slice(0, 2), name);
+/** Keeps the files in `media`, inside a data folder or a backup. */
+export function createDiskStore(dataFolder: string): MediaStore {
+  const root = path.join(dataFolder, 'media');
+  const fileOf = (name: string): string => path.join(root, pathOf(name));
   const draftOf = (name: string): string => `${fileOf(name)}.part`;
 
   return {
@@ -30,7 +31,7 @@ export function createDiskStore(root: string): MediaStore {
 }
 
 /** A new name is durable only once its folder is. Windows cannot sync a folder. */
-async function syncFolder(folder: string): Promise<void> {
+export async function syncFolder(folder: string): Promise<void> {
   if (process.platform === 'win32') return;
   const handle = await open(folder);
   await handle.sync().finally(() => handle.close());

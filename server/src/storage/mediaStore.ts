@@ -7,3 +7,8 @@ export interface MediaStore {
   /** Deleting a file that is not there succeeds. */
   delete(name: string): Promise<void>;
 }
+
+/** Subfolders keep each folder small. Every store has this layout, so any tool can copy between them. */
+export function pathOf(name: string): string {
+  return `${name.slice(0, 2)}/${name}`;
+}

@@ -65,7 +65,7 @@ export async function launchServer(env: Record<string, string | undefined> = {})
       const folder = path.join(settings.DATA_DIR, 'media');
       if (!existsSync(folder)) return [];
       const entries = readdirSync(folder, { recursive: true, withFileTypes: true });
-      return entries.flatMap(entry => (entry.isFile() ? entry.name : [])).sort();
+      return entries.flatMap(entry => (entry.name.includes('.jpg') ? entry.name : [])).sort();
     },
 
     async stop() {

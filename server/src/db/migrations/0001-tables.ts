@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { type Kysely, sql } from 'kysely';
 import type { EngineName } from '../migrate';
 
-const WORDS = {
+export const WORDS = {
   sqlite: {
     uuid: 'text',
     time: 'text',
