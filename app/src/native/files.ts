@@ -1,9 +1,12 @@
 import {
+  CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
   mkdir,
   moveFile,
+  readDir,
   readdir,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import type { PhotoFiles } from '../queue/photoStore';
@@ -22,9 +25,18 @@ async function removePath(path: string): Promise<void> {
   if (await exists(path)) await unlink(path);
 }
 
-/** Never rejects: the system clears out a temporary file that is left behind. */
+/** Never rejects: a file that is left behind is swept at the next start. */
 export async function deleteTemporaryFile(uri: string): Promise<void> {
   await removePath(toPath(uri)).catch(() => {});
+}
+
+/** Deletes the raw shots that a kill in mid-capture left where the camera and resizer write. */
+export async function sweepTemporaryPhotos(): Promise<void> {
+  for (const folder of [TemporaryDirectoryPath, CachesDirectoryPath]) {
+    const entries = await readDir(folder).catch(() => []);
+    const photos = entries.filter(({ name }) => /\.jpe?g$/i.test(name));
+    await Promise.all(photos.map(({ path }) => deleteTemporaryFile(path)));
+  }
 }
 
 export const photoFiles: PhotoFiles = {

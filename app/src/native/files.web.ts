@@ -15,6 +15,9 @@ export async function deleteTemporaryFile(uri: string): Promise<void> {
   URL.revokeObjectURL(uri);
 }
 
+/** A browser's temporary files end with the page. */
+export async function sweepTemporaryPhotos(): Promise<void> {}
+
 export const photoFiles: PhotoFiles = {
   async keep(temporaryUri, name) {
     await set(name, await readBlob(temporaryUri), blobs);

@@ -23,6 +23,8 @@ export async function keepShot(shot: actions.Shot): Promise<string> {
   return actions.keepDraft(store, session.profile.id, shot);
 }
 
+export const isDraft = (photoId: string): boolean => store.find(photoId)?.stage === 'draft';
+
 /** A failure is passed over: Post stores the caption again, and reports its own. */
 export function saveCaption(photoId: string, caption: string): void {
   actions.saveCaption(store, photoId, caption).catch(() => {});

@@ -6,6 +6,7 @@ import { currentSession, onAccountChange } from '../auth/session';
 import { toast } from '../components/common/toast';
 import { useOffline } from '../connectivity/useOffline';
 import { t } from '../i18n';
+import { sweepTemporaryPhotos } from '../native/files';
 import { sender, store } from './appQueue';
 import { showAdFor } from './owedAds';
 import { useOwnPhotos } from './usePhotos';
@@ -17,6 +18,8 @@ export function useQueue(): void {
   const online = !useOffline();
   const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const owedAd = useOwnPhotos(photo => photo.stage === 'posted')[0]?.id;
+
+  useEffect(() => void sweepTemporaryPhotos(), []);
 
   useEffect(() => {
     followSession();

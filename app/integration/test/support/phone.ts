@@ -54,7 +54,10 @@ export class Phone {
     onTestFinished(() => this.kill());
   }
 
-  killBefore: Fault = () => (this.relaunch(), forever());
+  killBefore: Fault = () => {
+    this.relaunch();
+    return forever();
+  };
   killAfter: Fault = run => run().then(this.killBefore, this.killBefore);
 
   once(step: string, fault: Fault) {
@@ -176,7 +179,13 @@ export class Phone {
       onWithdrawn: () => {},
       schedule: (callback, delayMs) => {
         const cancel = () => void (this.timers = this.timers.filter(it => it !== timer));
-        const timer = { delayMs, fire: () => (cancel(), callback()) };
+        const timer = {
+          delayMs,
+          fire() {
+            cancel();
+            callback();
+          },
+        };
         this.timers.push(timer);
         return cancel;
       },

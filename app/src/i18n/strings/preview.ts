@@ -16,6 +16,7 @@ export const preview = {
     en: 'Please do not post defamatory content or inappropriate images.',
     ja: '誹謗中傷や不適切な画像は投稿しないでください。',
   },
+  keptAsDraft: { en: 'Kept as a draft in Waiting photos', ja: '下書きとして保存しました' },
   keptOffline: {
     en: 'Saved. It will be posted when you are back online.',
     ja: '保存しました。オンラインに戻ると自動で投稿されます。',

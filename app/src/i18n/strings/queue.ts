@@ -1,8 +1,8 @@
 export const queue = {
   title: { en: 'Waiting photos', ja: '投稿待ちの写真' },
   intro: {
-    en: 'These photos are kept on this phone. All but drafts are sent by themselves while the app is open and connected.',
-    ja: '写真はこの端末に保存されています。下書き以外は、アプリを開いている間に通信できれば自動で送信されます。',
+    en: 'These photos are safe on this phone. Sending resumes by itself while the app is open and connected.',
+    ja: '写真はこの端末に保存されています。アプリを開いている間に通信できれば、自動で送信を再開します。',
   },
   empty: { en: 'No photos are waiting.', ja: '投稿待ちの写真はありません。' },
   backToHome: { en: 'Back to Home', ja: 'ホームに戻る' },

@@ -1,7 +1,7 @@
 import { LIMITS } from '@kochi/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/common/Banner';
 import { FailureBanner } from '../../components/common/FailureBanner';
 import { FormField } from '../../components/common/FormField';
@@ -9,10 +9,12 @@ import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { KeptPrint, type Photo, usePhoto, useStatus } from '../../queue';
+import { space } from '../../styles/theme';
 import { DraftButtons, SendingControls } from './components/Controls';
 import { Notes } from './components/Notes';
 import { useDraft } from './hooks/useDraft';
 import { useFinish } from './hooks/useFinish';
+import { useKeyboardShown } from './hooks/useKeyboardShown';
 
 export function PreviewScreen({ route }: ScreenProps<'Preview'>): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +36,7 @@ function Preview({ photo, inQueue }: { photo: Photo; inQueue: boolean }): ReactE
   const { t } = useTranslation();
   const status = useStatus(photo);
   const { form, retake } = useDraft(photo);
+  const typing = useKeyboardShown();
   const isDraft = status.kind === 'draft';
   useFinish(photo.id, status, inQueue);
 
@@ -48,22 +51,33 @@ function Preview({ photo, inQueue }: { photo: Photo; inQueue: boolean }): ReactE
 
   return (
     <Screen title={t('preview.title')} scroll footer={footer}>
-      {photo.unframedFile !== null && (
+      {photo.unframedFile !== null && !typing && (
         <Banner icon="location-outline" text={t('preview.nameToCome')} />
       )}
-      <KeptPrint photo={photo} style={styles.print} />
-      <FormField
-        control={form.control}
-        name="caption"
-        label={t('preview.caption')}
-        placeholder={isDraft ? t('preview.captionExample') : undefined}
-        limit={LIMITS.caption}
-        multiline
-        readOnly={!isDraft}
-      />
+      {/* With the keyboard up, the print steps aside so that the caption stays in view. */}
+      <View style={[styles.stack, typing && styles.row]}>
+        <KeptPrint photo={photo} style={typing ? styles.thumbnail : styles.print} />
+        <View style={typing && styles.fill}>
+          <FormField
+            control={form.control}
+            name="caption"
+            label={t('preview.caption')}
+            placeholder={isDraft ? t('preview.captionExample') : undefined}
+            limit={LIMITS.caption}
+            multiline
+            readOnly={!isDraft}
+          />
+        </View>
+      </View>
       <Notes />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ print: { width: '90%', maxWidth: 420, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  stack: { gap: space.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  print: { width: '90%', maxWidth: 420, alignSelf: 'center' },
+  thumbnail: { width: 80 },
+});

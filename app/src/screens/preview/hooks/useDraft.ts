@@ -3,8 +3,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
+import { toast } from '../../../components/common/toast';
 import { type ApiForm, useApiForm } from '../../../hooks/useApiForm';
-import { confirmDiscard, discardPhoto, type Photo, postPhoto, saveCaption } from '../../../queue';
+import { t } from '../../../i18n';
+import {
+  confirmDiscard,
+  discardPhoto,
+  isDraft,
+  type Photo,
+  postPhoto,
+  saveCaption,
+} from '../../../queue';
 
 const captionForm = newPostBody.pick({ caption: true });
 
@@ -29,6 +38,14 @@ export function useDraft(photo: Photo): Draft {
         callback: ({ values }) => saveCaption(photo.id, values.caption ?? ''),
       }),
     [subscribe, photo.id],
+  );
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (isDraft(photo.id)) toast(t('preview.keptAsDraft'));
+      }),
+    [navigation, photo.id],
   );
 
   async function retake(): Promise<void> {
