@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { PRINT } from '@kochi/domain';
 import sharp from 'sharp';
@@ -6,14 +6,15 @@ import { expect, test } from 'vitest';
 import { colourOf, ok, startServer } from './support';
 
 const inPhotos = (...parts) => path.join(process.env.REFERENCE_PHOTOS, ...parts);
+const photo = (...parts) => readFileSync(inPhotos(...parts));
 const photosIn = folder => readdirSync(inPhotos(folder)).filter(name => name.endsWith('.jpg'));
 
 /** Stretches a photo to a print's size, keeping its profile, tags, encoding and orientation. */
-async function asPrint(file) {
-  const { orientation = 1, space, isProgressive } = await sharp(file).metadata();
+async function asPrint(bytes) {
+  const { orientation = 1, space, isProgressive } = await sharp(bytes).metadata();
   const [width, height] =
     orientation > 4 ? [PRINT.height, PRINT.width] : [PRINT.width, PRINT.height];
-  return sharp(file)
+  return sharp(bytes)
     .resize(width, height, { fit: 'fill' })
     .keepMetadata()
     .toColourspace(space)
@@ -30,7 +31,7 @@ async function served(user, bytes) {
 
 /** Where the fig's saturated red lies once the photo is stretched. */
 async function redPatch() {
-  const { width, height } = await sharp(inPhotos('variants', 'baseline-srgb.jpg')).metadata();
+  const { width, height } = await sharp(photo('variants', 'baseline-srgb.jpg')).metadata();
   const [x, y] = [PRINT.width / width, PRINT.height / height];
   const [left, top, across, down] = [1200 * x, 400 * y, 100 * x, 100 * y].map(Math.round);
   return { left, top, width: across, height: down };
@@ -40,7 +41,7 @@ test.each(photosIn('variants'))(
   '%s is served upright, in its colours, with no tags',
   async name => {
     const user = await (await startServer()).signUp();
-    const print = await asPrint(inPhotos('variants', name));
+    const print = await asPrint(photo('variants', name));
     if (name.startsWith('gps')) expect((await sharp(print).metadata()).exif).toBeDefined();
 
     const { full, thumb } = await served(user, print);
@@ -63,7 +64,7 @@ test('all eight orientations give the same picture', async () => {
   const user = await (await startServer()).signUp();
   const sketches = [];
   for (const name of photosIn('orientation').sort()) {
-    const { full } = await served(user, await asPrint(inPhotos('orientation', name)));
+    const { full } = await served(user, await asPrint(photo('orientation', name)));
     sketches.push(await sharp(full).resize(18, 22).greyscale().raw().toBuffer());
   }
   expect(sketches).toHaveLength(8);
@@ -75,6 +76,6 @@ test('all eight orientations give the same picture', async () => {
 
 test.each(photosIn('real'))('the thumbnail of %s is at most a fifth of its bytes', async name => {
   const user = await (await startServer()).signUp();
-  const { full, thumb } = await served(user, await asPrint(inPhotos('real', name)));
+  const { full, thumb } = await served(user, await asPrint(photo('real', name)));
   expect(thumb.length).toBeLessThanOrEqual(full.length / 5);
 });
