@@ -15,5 +15,4 @@ test('a point 40 m inside the border can be posted, under the town it is in', as
   });
 });
 
-test('gate, geocoder and recheck agree on the full map', () =>
-  expectGateGeocoderAndRecheckToAgree(150));
+test('gate, geocoder and recheck agree on the full map', expectGateGeocoderAndRecheckToAgree);

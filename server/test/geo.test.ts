@@ -13,4 +13,4 @@ test('names a point in Kochi, and nothing outside it', async () => {
   expect(outcome(await reverse({ lat: 133.5, lng: 33.5 }))).toBe('400 invalid_request lat');
 });
 
-test('gate, geocoder and recheck agree', () => expectGateGeocoderAndRecheckToAgree(60));
+test('gate, geocoder and recheck agree', expectGateGeocoderAndRecheckToAgree);

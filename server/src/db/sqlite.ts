@@ -27,6 +27,10 @@ export async function openSqlite(file: string): Promise<Engine> {
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
   writer.pragma('secure_delete = ON');
+  // Savepoints would otherwise copy each page they change to a temporary file.
+  writer.pragma('temp_store = MEMORY');
+  // Sweeps empty the log every minute, so a large deletion need not wait for that as well.
+  writer.pragma('wal_autocheckpoint = 10000');
   // A connection of their own keeps readers from seeing a group that is not yet committed.
   const reader = new Sqlite(file, { readonly: true, timeout: BUSY_TIMEOUT_MS });
 

@@ -14,12 +14,17 @@ export function deletePostsBy(tx: Tx, authorId: string): Promise<string[]> {
   return deletePostsWhere(tx, 'author_id', authorId);
 }
 
-/** Likes, comments and the reports on both go with the post, through their foreign keys. */
+/** The reports on a post and on its comments go with it, through their foreign key. */
 async function deletePostsWhere(
   tx: Tx,
   column: 'id' | 'author_id',
   value: string,
 ): Promise<string[]> {
+  // Likes and comments would too, but SQLite then looks up each one's parents, which is slower.
+  const doomed = tx.db.selectFrom('posts').select('id').where(column, '=', value);
+  for (const table of ['likes', 'comments'] as const) {
+    await tx.db.deleteFrom(table).where('post_id', 'in', doomed).execute();
+  }
   const posts = await tx.db
     .deleteFrom('posts')
     .where(column, '=', value)
