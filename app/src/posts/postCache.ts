@@ -1,6 +1,6 @@
 import type { Post, PostCounts } from '@kochi/domain';
 import type { QueryKey } from '@tanstack/react-query';
-import { editCache } from '../api/editCache';
+import { dropFromLists, editCache } from '../api/editCache';
 import { mapPages, type Pages } from '../api/paging';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
@@ -8,8 +8,8 @@ import { announceNewPosts, useFeedView } from './feedView';
 
 /** Changes a post wherever it is cached: in every grid, and on its own screen. */
 export function updatePost(postId: string, change: (post: Post) => Post): void {
-  rewriteLists(queryKeys.postLists, posts =>
-    posts.map(post => (post.id === postId ? change(post) : post)),
+  editCache<Pages<Post>>(queryKeys.postLists, data =>
+    mapPages(data, posts => posts.map(post => (post.id === postId ? change(post) : post))),
   );
   editCache<Post | null>(queryKeys.post(postId), post => post && change(post));
 }
@@ -29,7 +29,7 @@ export function dropPost(postId: string): void {
 }
 
 export function unlistPost(lists: QueryKey, postId: string): void {
-  rewriteLists(lists, posts => posts.filter(post => post.id !== postId));
+  dropFromLists<Post>(lists, post => post.id === postId);
 }
 
 /** Puts a post that the user has just made first on My Page, and on Home unless that would jump. */
@@ -60,8 +60,4 @@ function withFirst(data: Pages<Post>, post: Post): Pages<Post> {
     first.next_cursor && first.items.every(it => it.created_at > post.created_at);
   if (belongsLater || post.state !== 'visible') return data;
   return { ...data, pages: [{ ...first, items: [post, ...first.items] }, ...rest] };
-}
-
-function rewriteLists(lists: QueryKey, rewrite: (posts: Post[]) => Post[]): void {
-  editCache<Pages<Post>>(lists, data => mapPages(data, rewrite));
 }

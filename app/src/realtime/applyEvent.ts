@@ -1,6 +1,5 @@
 import type { Comment, LiveEvent, Post } from '@kochi/domain';
-import { editCache } from '../api/editCache';
-import { mapPages, type Pages } from '../api/paging';
+import { dropFromLists } from '../api/editCache';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { currentSession } from '../auth/session';
@@ -42,11 +41,7 @@ function removePost({ post_id }: LiveEvent): void {
 }
 
 function removeComment(event: LiveEvent): void {
-  editCache<Pages<Comment>>(queryKeys.comments(event.post_id), data =>
-    mapPages(data, comments =>
-      comments.filter(comment => comment.id !== event.comment_id || isOwn(comment)),
-    ),
-  );
+  dropFromLists<Comment>(queryKeys.comments(event.post_id), comment => comment.id === event.comment_id && !isOwn(comment));
   refetchComments(event);
 }
 
