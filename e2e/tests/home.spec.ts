@@ -65,6 +65,12 @@ test('far down, few tiles are mounted, and the way back up loads again without a
   await logInWithoutSocket(page, aki);
   await expect(tiles(page).first()).toBeVisible();
 
+  await scrollUntilShown(page, posts[130], SCREEN / 2);
+  await tileOf(page, posts[130]).click();
+  await expect(text(page, 'No comments yet.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(tileOf(page, posts[130])).toBeInViewport();
+
   await scrollUntilShown(page, posts.at(-1), SCREEN);
   const { height } = await scrollGrid(page, 0);
   expect(await tiles(page).count()).toBeLessThan(150);

@@ -1,4 +1,4 @@
-import { button, submitLogIn, tiles } from '../support/app';
+import { button, openTab, submitLogIn, tiles } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { tileOf } from '../support/grid';
 import { logInLive, logInWithoutSocket } from '../support/live';
@@ -74,4 +74,26 @@ test('the next account on the phone never sees the last one’s stored grid', as
 
   await expect(button(page, 'Retry')).toBeVisible();
   await expect(tiles(page)).toHaveCount(0);
+});
+
+test('under the preview’s offline switch no request leaves, even after a reload', async ({
+  page,
+  newUser,
+}) => {
+  const aki = await newUser('aki');
+  await page.setViewportSize({ width: 1100, height: 900 });
+  await logInLive(page, aki);
+  const offlineSwitch = page.getByRole('checkbox', { name: /offline/i });
+
+  await offlineSwitch.check();
+  const missed = await aki.post();
+  await page.reload();
+  await page.waitForEvent('requestfailed');
+  await openTab(page, 'Home');
+  await page.waitForEvent('requestfailed');
+  await expect(offlineBanner(page)).toBeVisible();
+  await expect(tiles(page)).toHaveCount(0);
+
+  await offlineSwitch.uncheck();
+  await expect(tileOf(page, missed)).toBeVisible();
 });

@@ -41,7 +41,10 @@ function removePost({ post_id }: LiveEvent): void {
 }
 
 function removeComment(event: LiveEvent): void {
-  dropFromLists<Comment>(queryKeys.comments(event.post_id), comment => comment.id === event.comment_id && !isOwn(comment));
+  dropFromLists<Comment>(
+    queryKeys.comments(event.post_id),
+    comment => comment.id === event.comment_id && !isOwn(comment),
+  );
   refetchComments(event);
 }
 

@@ -146,9 +146,9 @@ test('a burst of events makes two refetches', async () => {
     served += await serve();
   }
   for (let gaps = 0; gaps < 3; gaps++) {
- await pass(REFETCH_GAP_MS);
- served += await serve();
-}
+    await pass(REFETCH_GAP_MS);
+    served += await serve();
+  }
   expect(served).toBe(2);
 });
 

@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useRef } from 'react';
+import { type RefObject, useCallback, useEffect, useRef } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import { useFeedView } from '../../../posts/feedView';
 import type { Cell } from '../../../posts/PostGrid';
@@ -10,8 +10,11 @@ const TOP_MARGIN = 4;
 
 const viewReports = {
   scrollEventThrottle: 50,
-  onScroll: ({ nativeEvent }) =>
-    useFeedView.setState({ atTop: nativeEvent.contentOffset.y <= TOP_MARGIN }),
+  onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+    // A grid that another screen has just hidden may report no size and no offset.
+    if (layoutMeasurement.height === 0) return;
+    useFeedView.setState({ atTop: contentOffset.y <= TOP_MARGIN });
+  },
   onViewableItemsChanged: ({ viewableItems: [first] }) => {
     if (first?.index == null) return;
     useFeedView.setState({ pageInView: pageOfTile(cachedFeed()?.pages ?? [], first.index) });
@@ -31,5 +34,7 @@ export function useFeedScroll(): FeedScroll {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
     useFeedView.setState({ atTop: true, pageInView: 0 });
   }, []);
+  // The store outlives the grid, and a new grid starts at its top.
+  useEffect(goToTop, [goToTop]);
   return { gridProps: { ...viewReports, ref }, goToTop };
 }
