@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../components/common/Icon';
 import { IconButton } from '../components/common/IconButton';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
-import { corner, space, themedStyles } from '../styles/theme';
+import { BAR_TEXT_SCALE, corner, space, themedStyles } from '../styles/theme';
 import type { TabRoutes } from './routes';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -34,6 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Icon name={icon} color={active ? 'ink' : 'inkMuted'} />
           </View>
           <Text
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             color={active ? 'ink' : 'inkMuted'}
             style={[styles.label, active && styles.activeLabel]}
           >

@@ -48,6 +48,9 @@ export const corner = { control: 12, tile: 16, card: 22, sheet: 30, pill: 999 };
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+/** How far text may grow in the header and the tab bar, which cannot be scrolled out of the way. */
+export const BAR_TEXT_SCALE = 1.5;
+
 export const textStyles = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: '700' },
   heading: { fontSize: 24, lineHeight: 31, fontWeight: '700' },

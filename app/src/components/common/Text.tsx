@@ -19,9 +19,20 @@ export function Text({
   return (
     <NativeText
       {...rest}
-      style={[styles[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[
+        styles.text,
+        styles[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...textStyles, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...textStyles,
+  // As on a phone, a long word breaks rather than pushing its neighbours out of a browser's row.
+  text: { minWidth: 0 },
+  centered: { textAlign: 'center' },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { revealFocusedField } from '../../native/focusedField';
-import { space, themedStyles, TOUCH_TARGET } from '../../styles/theme';
+import { BAR_TEXT_SCALE, space, themedStyles, TOUCH_TARGET } from '../../styles/theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
@@ -41,6 +41,8 @@ function Column({ children }: Pick<Props, 'children'>): ReactElement {
   return (
     <ScrollView
       ref={column}
+      // A keyboard can scroll it even where it holds nothing but text.
+      tabIndex={0}
       contentContainerStyle={useStyles().column}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => revealFocusedField(column.current, nativeEvent.layout.height)}
@@ -61,7 +63,13 @@ function Header({ title, tab, action }: Pick<Props, 'title' | 'tab' | 'action'>)
           <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
         )}
       </View>
-      <Text variant="header" role="heading" centered style={styles.fill}>
+      <Text
+        variant="header"
+        role="heading"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        centered
+        style={styles.fill}
+      >
         {title}
       </Text>
       <View style={styles.side}>{action}</View>

@@ -60,6 +60,14 @@ function BlockedRow({ user }: { user: BlockedUser }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: space.md, padding: space.gutter },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
-  words: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  // Where large text leaves the name less room than this, the button moves below it.
+  words: { flexGrow: 1, flexBasis: 120 },
 });

@@ -69,7 +69,13 @@ export function AuthorRow({ author, detail }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
-  button: { maxWidth: '50%', marginRight: -space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  words: { flexGrow: 1, flexBasis: 140 },
+  button: { maxWidth: '100%', marginRight: -space.sm },
 });
