@@ -1,6 +1,7 @@
-import axios, { type AxiosAdapter, type AxiosError, type AxiosResponse } from 'axios';
+import axios, { type AxiosError, type AxiosResponse } from 'axios';
 import { currentSession, endSession } from '../auth/session';
-import { doubtServer, noteServerReply, PATIENCE_MS } from '../connectivity/serverCheck';
+import { doubtServer, noteSignOfLife } from '../connectivity/serverCheck';
+import { watchedSend } from '../connectivity/watchedSend';
 import { settings } from '../native/settings';
 import { ApiError } from './ApiError';
 import { queryClient } from './queryClient';
@@ -13,15 +14,11 @@ export const bearer = (token: string): string => `Bearer ${token}`;
 /** Image and page addresses from the API may be relative to it. */
 export const absoluteUrl = (url: string): string => http.getUri({ url });
 
-/** Sends as axios would, and questions the connection when the reply is long in coming. */
-const adapter: AxiosAdapter = request => {
-  const slow = setTimeout(doubtServer, PATIENCE_MS);
-  return axios
-    .getAdapter(axios.defaults.adapter)(request)
-    .finally(() => clearTimeout(slow));
-};
-
-export const http = axios.create({ baseURL: settings.apiUrl, timeout: TIMEOUT_MS, adapter });
+export const http = axios.create({
+  baseURL: settings.apiUrl,
+  timeout: TIMEOUT_MS,
+  adapter: watchedSend,
+});
 
 http.interceptors.request.use(
   request => {
@@ -41,7 +38,7 @@ http.interceptors.response.use(rejectForeignReply, (failure: AxiosError) => {
 
 http.interceptors.response.use(
   response => {
-    noteServerReply();
+    noteSignOfLife();
     return response;
   },
   (error: unknown) => {

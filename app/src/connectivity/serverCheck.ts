@@ -19,9 +19,9 @@ export function doubtServer(): void {
   if (onlineManager.isOnline() && !running) void checkServer();
 }
 
-/** Any reply shows that the link works, however long the check itself takes. */
-export function noteServerReply(): void {
-  clearTimeout(slowTimer);
+/** Something got through, which settles any doubt, however the check itself fares. */
+export function noteSignOfLife(): void {
+  if (onlineManager.isOnline()) stopCheck();
 }
 
 /** Asks the server at once if the app is offline, whatever the device says about its link. */

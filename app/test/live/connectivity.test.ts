@@ -37,6 +37,20 @@ test('a slow link that still answers is not offline', async () => {
   expect(onlineManager.isOnline()).toBe(true);
 });
 
+test('a long upload is not offline while it moves, and is once it stalls', async () => {
+  http.post('/media', {}, { onUploadProgress: () => {} }).catch(() => {});
+  await pass();
+  const upload = requests.pop();
+  for (let step = 0; step < 10; step++) {
+    await pass(PATIENCE_MS + 1000);
+    expect(onlineManager.isOnline()).toBe(true);
+    upload.progress();
+  }
+
+  await pass(PATIENCE_MS * 2);
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
 test('a silent server is offline until it answers', async () => {
   await ask();
   await pass(PATIENCE_MS * 2);

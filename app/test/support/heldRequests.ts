@@ -18,6 +18,7 @@ axios.defaults.adapter = config =>
       call: `${config.method.toUpperCase()} ${config.url}`,
       params: config.params,
       answer: data => resolve({ status: 200, data, headers: {}, config }),
+      progress: () => config.onUploadProgress({}),
       fail: () => reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
     });
   });
