@@ -6,6 +6,7 @@ module.exports = {
   testTimeout: 60_000,
   moduleNameMapper: {
     '^@react-native-async-storage/async-storage$': '@react-native-async-storage/async-storage/jest',
+    '^kochi-gate$': '<rootDir>/test/support/gate.json',
   },
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|@bam.tech|@bugsnag|@gorhom|uuid))',

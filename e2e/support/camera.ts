@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, text } from './app';
+import { button, field, text } from './app';
 import { KOCHI_CITY } from './users';
 
 export const KATSURAHAMA = { lat: 33.4971, lng: 133.5747 };
@@ -19,7 +19,19 @@ export const openCamera = (page: Page) => button(page, 'Open camera').click();
 export async function shoot(page: Page, point = KOCHI_CITY) {
   await standAt(page, point);
   await openCamera(page);
+  await pressShutter(page);
+}
+
+/** From Camera: waits for the Kochi check to pass, and takes a photo. */
+export async function pressShutter(page: Page) {
   await expect(text(page, 'In Kochi ✓')).toBeVisible();
   await shutter(page).click();
   await expect(button(page, 'Retake')).toBeVisible();
+}
+
+/** Ticks a choice in the preview's simulator, and puts the panel away again. */
+export async function simulate(page: Page, choice: string) {
+  await text(page, 'Simulator').click();
+  await field(page, choice).click();
+  await text(page, 'Simulator').click();
 }

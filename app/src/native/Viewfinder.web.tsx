@@ -9,7 +9,7 @@ export function Viewfinder({ ref, facing, active, onStatus }: ViewfinderProps): 
   const video = useRef<HTMLVideoElement>(null);
   const sampleScene = useStore(simulator, simulation => simulation.sampleScene);
 
-  useImperativeHandle(ref, () => ({ takePhoto: async () => grabSquare(video.current!, facing) }));
+  useImperativeHandle(ref, () => ({ takePhoto: async () => grab(video.current!, facing) }));
 
   useEffect(() => {
     if (!active) return;
@@ -46,14 +46,15 @@ const mirror = (facing: Facing): number => (facing === 'front' ? -1 : 1);
 
 const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
 
-function grabSquare(video: HTMLVideoElement, facing: Facing): string {
-  const { videoWidth: width, videoHeight: height } = video;
-  const side = PRINT.photoSide;
-  const zoom = side / Math.min(width, height);
-  const canvas = Object.assign(document.createElement('canvas'), { width: side, height: side });
+/** The whole picture, as a phone takes it: the frame does the cropping. */
+function grab(video: HTMLVideoElement, facing: Facing): string {
+  const zoom = PRINT.photoSide / Math.min(video.videoWidth, video.videoHeight);
+  const width = Math.round(video.videoWidth * zoom);
+  const height = Math.round(video.videoHeight * zoom);
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d')!;
   context.imageSmoothingQuality = 'high';
-  context.setTransform(mirror(facing) * zoom, 0, 0, zoom, side / 2, side / 2);
-  context.drawImage(video, -width / 2, -height / 2);
+  context.setTransform(mirror(facing), 0, 0, 1, width / 2, 0);
+  context.drawImage(video, -width / 2, 0, width, height);
   return canvas.toDataURL('image/jpeg', 0.95);
 }

@@ -1,0 +1,58 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { button, tiles } from '../support/app';
+import { SAMPLE_SCENE } from '../support/browser';
+import { shoot } from '../support/camera';
+import { test } from '../support/ownCamera';
+import { expectPrintOf, MARGIN, previewedPrint, readMargin } from '../support/print';
+
+const REAL = path.join(process.env.REFERENCE_PHOTOS ?? '', 'real');
+
+test('every real photograph makes a print', async ({ phoneSeeing }, info) => {
+  test.slow();
+  const names = readdirSync(REAL);
+  expect(names.length).toBeGreaterThan(0);
+  for (const name of names) {
+    await test.step(name, async () => {
+      // Chromium's fake camera plays only baseline JPEGs of even size.
+      const scene = info.outputPath(name);
+      await sharp(path.join(REAL, name)).autoOrient().resize(1920, 1440).toFile(scene);
+      const page = await phoneSeeing(scene);
+      await shoot(page);
+      await expectPrintOf(await previewedPrint(page), scene);
+      await page.close();
+    });
+  }
+});
+
+test('a 16 MP shot, posted at once, is never a blank frame', async ({
+  phoneSeeing,
+  server,
+  newUser,
+}) => {
+  const scene = path.join(REAL, 'dandelions.jpg');
+  const page = await phoneSeeing(scene);
+  await shoot(page);
+  await button(page, 'Post').click();
+  await expect(tiles(page)).toHaveCount(1);
+
+  const { items } = await (await newUser('reader')).call('GET', '/posts');
+  const posted = await fetch(new URL(items[0].image_url, server.url));
+  await expectPrintOf(Buffer.from(await posted.arrayBuffer()), scene);
+});
+
+test('40 m inside the border, the print names the place that it is in', async ({ phoneSeeing }) => {
+  const page = await phoneSeeing(SAMPLE_SCENE);
+  const lookUp = page.waitForResponse('/geo/reverse');
+  await shoot(page, { lat: 33.472161, lng: 132.9807 });
+  const { prefecture, suburb, city, suburb_romaji } = await (await lookUp).json();
+  expect({ prefecture, city }).toEqual({ prefecture: '高知県', city: '梼原町' });
+
+  const print = await previewedPrint(page);
+  const names = [suburb, city, 'Kochi Prefecture'];
+  expect(await readMargin(page, print, MARGIN.name, names)).toBe(suburb);
+  const lines = [`${suburb_romaji}, Yusuhara-cho`, 'Hommachi, Kochi-shi'];
+  expect(await readMargin(page, print, MARGIN.romanised, lines)).toBe(lines[0]);
+});
