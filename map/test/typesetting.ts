@@ -20,11 +20,14 @@ export const lacking = (font: Font, text: string) =>
 
 const font = bundledFont(PRINT_FONTS.margin);
 
-/** What would go wrong in the print's margin: a missing character, or a line that overflows. */
+/**
+ * What would go wrong in the print's margin: a missing character, or a line that overflows, even
+ * where Android rounds its size up by a pixel.
+ */
 export function misprints(address: Address | null, takenAt = '2028-08-28T00:00:00Z'): string[] {
   return Object.values(marginLines({ address, takenAt })).flatMap(({ text, size, width }) => [
     ...lacking(font, text).map(character => `${text} lacks ${character}`),
-    ...((font.layout(text).advanceWidth / font.unitsPerEm) * size > width
+    ...((font.layout(text).advanceWidth / font.unitsPerEm) * (size + 1) > width
       ? [`${text} overflows`]
       : []),
   ]);

@@ -7,8 +7,8 @@ const SIZE = 216;
 
 /** A wide shade calms a busy photo, and a tight one draws the letters' edge against a white sky. */
 const SHADOWS = [
-  { textShadowColor: 'rgba(20, 14, 10, 0.6)', blur: 44, drop: 6 },
-  { textShadowColor: 'rgba(20, 14, 10, 0.6)', blur: 7, drop: 2 },
+  { textShadowColor: 'rgba(20, 14, 10, 0.8)', blur: 56, drop: 6 },
+  { textShadowColor: 'rgba(20, 14, 10, 0.65)', blur: 7, drop: 2 },
 ];
 
 /** "Kochi", centred on the square photo that it covers. */

@@ -18,8 +18,8 @@ export interface Line {
   width: number;
 }
 
-/** `advance` is an upper bound on the mean width of the line's characters, in ems. */
-const NAME = { width: 960, largest: 88, advance: 1.02 };
+/** `advance` bounds the mean width of a line's characters, in ems, with a little to spare. */
+const NAME = { width: 960, largest: 88, advance: 1.05 };
 const ROMANISED = { width: 700, largest: 38, advance: 0.6 };
 const DATE = { width: 250, largest: 38, advance: 0.6 };
 
