@@ -10,15 +10,20 @@ import { expectPrintOf, MARGIN, previewedPrint, readMargin } from '../support/pr
 
 const REAL = path.join(process.env.REFERENCE_PHOTOS ?? '', 'real');
 
-test('every real photograph makes a print', async ({ phoneSeeing }, info) => {
+/** The photographs are progressive JPEGs, which Chromium's fake camera cannot play. */
+async function playable(name: string, size: { width: number; height: number }) {
+  const scene = test.info().outputPath(name);
+  await sharp(path.join(REAL, name)).resize(size).toFile(scene);
+  return scene;
+}
+
+test('every real photograph makes a print', async ({ phoneSeeing }) => {
   test.slow();
   const names = readdirSync(REAL);
   expect(names.length).toBeGreaterThan(0);
   for (const name of names) {
     await test.step(name, async () => {
-      // Chromium's fake camera plays only baseline JPEGs of even size.
-      const scene = info.outputPath(name);
-      await sharp(path.join(REAL, name)).autoOrient().resize(1920, 1440).toFile(scene);
+      const scene = await playable(name, { width: 1920, height: 1440 });
       const page = await phoneSeeing(scene);
       await shoot(page);
       await expectPrintOf(await previewedPrint(page), scene);
@@ -32,7 +37,7 @@ test('a 16 MP shot, posted at once, is never a blank frame', async ({
   server,
   newUser,
 }) => {
-  const scene = path.join(REAL, 'dandelions.jpg');
+  const scene = await playable('dandelions.jpg', { width: 5312, height: 2988 });
   const page = await phoneSeeing(scene);
   await shoot(page);
   await button(page, 'Post').click();
