@@ -1,5 +1,5 @@
 export const moderation = {
-  title: { en: 'Moderation', ja: 'モデレーション' },
+  title: { en: 'Moderation', ja: '報告の確認' },
   open_one: { en: '{{count}} item to review', ja: '未対応 {{count}}件' },
   open_other: { en: '{{count}} items to review', ja: '未対応 {{count}}件' },
   empty: { en: 'No open reports. All clear.', ja: '未対応の報告はありません。' },

@@ -6,13 +6,8 @@ export function refreshModeration(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: queryKeys.moderation });
 }
 
-/**
- * A hidden photo's address is signed and soon expires; reloading its list gets a new one. Fresh
- * lists are left alone, so that a photo that is really gone causes no loop.
- */
+/** A hidden photo's address is signed and expires. Reloading its list gets a new one. */
 export function renewImageAddresses(): void {
-  void queryClient.refetchQueries(
-    { queryKey: queryKeys.moderation, type: 'active', stale: true },
-    { cancelRefetch: false },
-  );
+  // A screenful of photos fails together, and shares one reload.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.moderation }, { cancelRefetch: false });
 }
