@@ -62,7 +62,8 @@ export const report = (user: User, item: { id: string }, fields: object = {}) =>
 
 /** Three new accounts report the item, which hides it. */
 export async function gangUpOn(server: Server, item: { id: string }) {
-  for (const name of ['gang1', 'gang2', 'gang3']) await report(await createUser(server, name), item);
+  for (const name of ['gang1', 'gang2', 'gang3'])
+    await report(await createUser(server, name), item);
 }
 
 /** Decides the item at the head of the queue, as another admin's phone would. */

@@ -84,7 +84,7 @@ export function Sheet({ title, onClose, unsent = false, typing, children }: Prop
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
             <View style={styles.heading}>
-              <Text variant="header" role="heading" style={styles.fill}>
+              <Text variant="header" role="heading" style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={close} />
@@ -148,5 +148,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.line,
   },
   content: { gap: space.md, paddingHorizontal: space.gutter },
+  title: { flex: 1, minWidth: 0 },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
 }));

@@ -8,8 +8,8 @@ export const post = {
     ja: '審査中です。報告があったため、運営チームが確認するまでほかの人には表示されません。',
   },
   removed: {
-    en: 'Removed for breaking the terms of use. Others cannot see this post. Reason: {{reason}}',
-    ja: '利用規約に違反したため非公開になりました。ほかの人には表示されません。理由：{{reason}}',
+    en: 'Removed for breaking the terms of use. The photo is no longer shown. Reason: {{reason}}',
+    ja: '利用規約に違反したため非公開になりました。写真は表示されません。理由：{{reason}}',
   },
   deleteTitle: { en: 'Delete this post?', ja: 'この投稿を削除しますか？' },
   deleteMessage: {

@@ -10,6 +10,7 @@ import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/layout/Screen';
 import { space } from '../../styles/theme';
 import { HistoryCard } from './components/HistoryCard';
+import { useSettled } from './hooks/useSettled';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,11 +19,12 @@ export function HistoryScreen(): ReactElement {
     ...pagedQuery<ModerationAction>('/admin/actions'),
     gcTime: 0,
   });
+  const ready = useSettled(history.data);
   return (
     <Screen title={t('moderation.history')}>
       <PagedList
         query={history}
-        renderItem={({ item }) => <HistoryCard action={item} />}
+        renderItem={({ item }) => <HistoryCard action={item} ready={ready} />}
         empty={<Placeholder icon="time-outline" text={t('moderation.historyEmpty')} />}
         contentContainerStyle={styles.list}
       />

@@ -15,10 +15,11 @@ import { refreshModeration } from '../utils/refresh';
 interface Props {
   author: NonNullable<ModerationAction['subject']>;
   detail?: string;
+  ready: boolean;
 }
 
 /** Whose content it is, with the way to suspend or reinstate them. */
-export function AuthorRow({ author, detail }: Props): ReactElement {
+export function AuthorRow({ author, detail, ready }: Props): ReactElement {
   const { t } = useTranslation();
   const isSelf = useProfile()?.id === author.id;
   const name = author.account_name;
@@ -59,7 +60,7 @@ export function AuthorRow({ author, detail }: Props): ReactElement {
           kind="plain"
           label={t(`moderation.${offer}`)}
           aria-label={t(`moderation.${offer}Name`, { name })}
-          disabled={change.busy}
+          disabled={!ready || change.busy}
           onPress={() => change.run()}
           style={styles.button}
         />

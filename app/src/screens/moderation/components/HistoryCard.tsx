@@ -25,7 +25,12 @@ const KIND_TONES: Record<ModerationAction['kind'], Tone> = {
   reinstate: 'success',
 };
 
-export function HistoryCard({ action }: { action: ModerationAction }): ReactElement {
+interface Props {
+  action: ModerationAction;
+  ready: boolean;
+}
+
+export function HistoryCard({ action, ready }: Props): ReactElement {
   const { t } = useTranslation();
   const { kind, admin, subject, target, reason } = action;
   const time = timeAgo(action.created_at);
@@ -49,6 +54,7 @@ export function HistoryCard({ action }: { action: ModerationAction }): ReactElem
       {subject ? (
         <AuthorRow
           author={subject}
+          ready={ready}
           detail={
             reason ? t('moderation.reason', { reason: t(`common.reason_${reason}`) }) : undefined
           }
@@ -62,6 +68,7 @@ export function HistoryCard({ action }: { action: ModerationAction }): ReactElem
           icon="arrow-undo-outline"
           label={t('moderation.undo')}
           busy={undo.busy}
+          disabled={!ready}
           onPress={() => undo.run()}
         />
       )}

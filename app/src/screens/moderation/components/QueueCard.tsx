@@ -38,7 +38,7 @@ export function QueueCard({ item, ready, onDecide }: Props): ReactElement {
         </Text>
       </View>
       <ReportedContent content={item.target} />
-      <AuthorRow author={author} detail={record} />
+      <AuthorRow author={author} detail={record} ready={ready} />
       <Reasons reasons={item.reasons} />
       <ReportList item={item} />
       <View style={styles.wrap}>

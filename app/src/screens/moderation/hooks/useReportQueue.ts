@@ -13,6 +13,7 @@ import { queryKeys } from '../../../api/queryKeys';
 import { toast } from '../../../components/common/toast';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
+import { unlistPost } from '../../../posts/postCache';
 import { errorText } from '../../../utils/errorText';
 import { useSettled } from './useSettled';
 
@@ -57,6 +58,8 @@ async function sendVerdict(item: QueueItem, verdict: Verdict): Promise<boolean> 
     toast(errorText(error));
     return false;
   }
+  if (verdict === 'remove' && item.target_type === 'post')
+    unlistPost(queryKeys.feed, item.target_id);
   toast(t(`moderation.did_${verdict}`));
   return true;
 }

@@ -33,11 +33,14 @@ export function PostBody({ post, interactive }: Props): ReactElement {
           </Text>
         </View>
       </View>
-      <PrintImage
-        uri={absoluteUrl(post.image_url)}
-        previewUri={absoluteUrl(post.thumbnail_url)}
-        label={t('common.photoBy', { place: post.place_name, name })}
-      />
+      {/* The server shows a removed photo to admins only. */}
+      {post.state !== 'removed' && (
+        <PrintImage
+          uri={absoluteUrl(post.image_url)}
+          previewUri={absoluteUrl(post.thumbnail_url)}
+          label={t('common.photoBy', { place: post.place_name, name })}
+        />
+      )}
       {post.caption && <Text>{post.caption}</Text>}
       {interactive && (
         <View style={styles.counts}>
