@@ -40,9 +40,6 @@ export async function openModeration(page: Page) {
   await button(page, /^Moderation/).click();
 }
 
-/** Leaves the page without live events. Call it before the app opens. */
-export const refuseSocket = (page: Page) => page.routeWebSocket('**/ws', socket => socket.close());
-
 export async function createAdmin(server: Server, name = 'admin') {
   const admin = await createUser(server, name);
   server.admin('promote', admin.email);

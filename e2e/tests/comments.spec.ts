@@ -1,15 +1,8 @@
-import { button, field, logIn, text, tiles } from '../support/app';
+import { button, field, text, tiles } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { logInWithoutSocket } from '../support/live';
 import { cutNetwork } from '../support/network';
-import {
-  agree,
-  choose,
-  commentOn,
-  openPost,
-  refuseSocket,
-  rows,
-  sendComment,
-} from '../support/social';
+import { agree, choose, commentOn, openPost, rows, sendComment } from '../support/social';
 
 const COMMENTS = '/posts/*/comments';
 
@@ -19,8 +12,7 @@ test.beforeEach(async ({ page, newUser }) => {
   [author, reader] = [await newUser('author'), await newUser('reader')];
   post = await author.post({ caption: 'The castle at dusk' });
   // Nothing here may depend on live events.
-  await refuseSocket(page);
-  await logIn(page, reader);
+  await logInWithoutSocket(page, reader);
 });
 
 test('Post Detail opens from the grid’s copy before the server answers', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { button, logIn, openTab, text, tiles } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { logInWithoutSocket } from '../support/live';
 import {
   agree,
   commentOn,
@@ -7,7 +8,6 @@ import {
   decideFirst,
   gangUpOn,
   openModeration,
-  refuseSocket,
   report,
   rows,
 } from '../support/social';
@@ -22,8 +22,8 @@ test.beforeEach(async ({ server, newUser }) => {
   post = await author.post({ caption: 'The castle at dusk' });
 });
 
-async function review(page) {
-  await logIn(page, admin);
+async function review(page, enter = logIn) {
+  await enter(page, admin);
   await openModeration(page);
 }
 
@@ -40,8 +40,7 @@ test('acceptance check 10: a removed post vanishes from all feeds', async ({ pag
   for (const phone of [readers, authors]) await expect(tiles(phone)).toHaveCount(1);
 
   // The admin's own grid follows even without live events.
-  await refuseSocket(page);
-  await review(page);
+  await review(page, logInWithoutSocket);
   await expect(text(page, '1 item to review')).toBeVisible();
   await button(page, 'Remove content').click();
   await expect(text(page, ALL_CLEAR)).toBeVisible();
@@ -64,7 +63,7 @@ test('only admins have Moderation, and a demoted one loses it', async ({
   await expect(button(readers, 'Blocked users')).toBeVisible();
   await expect(button(readers, /^Moderation/)).toBeHidden();
 
-  await review(page);
+  await review(page, logInWithoutSocket);
   await expect(rows(page)).toHaveCount(1);
   server.admin('demote', admin.email);
   await button(page, 'Remove content').click();

@@ -1,5 +1,6 @@
 import { button, field, logIn, openTab, text, tiles } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { logInWithoutSocket } from '../support/live';
 import {
   agree,
   choose,
@@ -8,7 +9,6 @@ import {
   gangUpOn,
   GONE,
   openPost,
-  refuseSocket,
 } from '../support/social';
 
 const EMPTY_MY_PAGE = "You haven't posted yet.";
@@ -50,8 +50,7 @@ test('a post deleted from Post Detail leaves every screen, and its image goes', 
 test('a failed delete keeps the post, and a lost reply is settled by the next try', async ({
   page,
 }) => {
-  await refuseSocket(page);
-  await logIn(page, author);
+  await logInWithoutSocket(page, author);
   await openPost(page);
   const nextDelete = [route => route.abort(), route => route.fetch().then(() => route.abort())];
   await page.route(`/posts/${post.id}`, route => {
@@ -70,8 +69,7 @@ test('a failed delete keeps the post, and a lost reply is settled by the next tr
 });
 
 test('a tile that outlived its post says so when opened, and goes', async ({ page, newUser }) => {
-  await refuseSocket(page);
-  await logIn(page, await newUser('reader'));
+  await logInWithoutSocket(page, await newUser('reader'));
   await expect(tiles(page)).toHaveCount(1);
   await author.call('DELETE', `/posts/${post.id}`);
 

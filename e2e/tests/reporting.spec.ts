@@ -92,6 +92,17 @@ test('back and a tap outside close a sheet, asking first if a note was typed', a
   await expect(button(page, 'Post options')).toBeVisible();
 });
 
+test('dragging its handle down closes a sheet', async ({ page }) => {
+  await button(page, 'Post options').click();
+  await button(page, 'Close').hover();
+  const { y } = await button(page, 'Close').boundingBox();
+  await page.mouse.move(195, y - 14);
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('three reports hide a post on open screens, until they are dismissed', async ({
   page,
   server,

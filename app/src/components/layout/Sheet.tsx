@@ -35,12 +35,15 @@ export function Sheet({ title, onClose, unsent = false, typing, children }: Prop
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const risen = useRef(false);
 
   const close = useCallback(async () => {
     if (unsent && !(await confirmDiscardText())) return;
     Keyboard.dismiss();
-    sheet.current?.forceClose();
-  }, [unsent]);
+    // Told to close before it has risen, the library can ignore that and every later try.
+    if (risen.current) sheet.current?.forceClose();
+    else onClose();
+  }, [unsent, onClose]);
 
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => captureBackKey(close), [close]);
@@ -64,6 +67,7 @@ export function Sheet({ title, onClose, unsent = false, typing, children }: Prop
         <Pressable accessible={false} tabIndex={-1} onPress={close} style={styles.fill} />
         <BottomSheet
           ref={sheet}
+          onChange={() => (risen.current = true)}
           onClose={onClose}
           topInset={insets.top + space.sm}
           animationConfigs={SLIDE}

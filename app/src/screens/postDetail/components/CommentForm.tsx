@@ -3,6 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as uuid } from 'uuid';
+import { hasCode } from '../../../api/ApiError';
 import { Button } from '../../../components/common/Button';
 import { FailureBanner } from '../../../components/common/FailureBanner';
 import { FormField } from '../../../components/common/FormField';
@@ -20,7 +21,10 @@ export function CommentForm({ send }: Pick<Comments, 'send'>): ReactElement {
     const typed = form.getValues('body');
     // The same words keep their id, so a resend after a lost reply makes no second comment.
     if (unconfirmed.current?.body !== body) unconfirmed.current = { id: uuid(), body };
-    await send(unconfirmed.current);
+    await send(unconfirmed.current).catch(error => {
+      if (hasCode(error, 'deleted')) unconfirmed.current = null;
+      throw error;
+    });
     unconfirmed.current = null;
     if (form.getValues('body') === typed) form.reset();
   });

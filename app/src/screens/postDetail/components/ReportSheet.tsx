@@ -1,6 +1,7 @@
 import { countCharacters, LIMITS, newReportBody } from '@kochi/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { fileReport } from '../../../api/reports';
 import { Button } from '../../../components/common/Button';
 import { FailureBanner } from '../../../components/common/FailureBanner';
@@ -30,6 +31,12 @@ export function ReportSheet({ subject, onClose }: Props): ReactElement {
     },
   );
 
+  function submit(): void {
+    // Makes room for an error about the reason, which stands above the note.
+    Keyboard.dismiss();
+    form.submit();
+  }
+
   return (
     <Sheet
       title={t(`report.title_${subject.type}`)}
@@ -48,7 +55,7 @@ export function ReportSheet({ subject, onClose }: Props): ReactElement {
         onFocus={() => setTyping(true)}
       />
       <FailureBanner error={form.failure} />
-      <Button label={t('report.submit')} busy={form.submitting} onPress={form.submit} />
+      <Button label={t('report.submit')} busy={form.submitting} onPress={submit} />
     </Sheet>
   );
 }
