@@ -15,6 +15,10 @@ export const PRIVACY: LegalPage = {
           en: 'Your posts, each with its photo, caption, place name, time and the position where it was taken; and your likes, comments, reports and blocks. Hidden data in a photo, such as EXIF, is stripped when it arrives.',
           ja: '投稿（写真、キャプション、地名、日時、撮影位置）と、いいね、コメント、報告、ブロックを保存します。写真に含まれるEXIFなどの情報は、受信時に取り除きます。',
         },
+        {
+          en: 'To limit abuse, it counts requests such as log-in attempts by network address and e-mail address, for a short time. It does not log your network address.',
+          ja: '不正利用を防ぐため、ログインの試行などの回数を、IPアドレスとメールアドレスごとに短時間記録します。IPアドレスをログに残すことはありません。',
+        },
       ],
     },
     {
@@ -69,8 +73,8 @@ export const PRIVACY: LegalPage = {
           ja: '投稿を削除すると、その写真、撮影位置、いいね、コメント、報告が消去されます。管理者が非公開にした投稿は、ご自身で削除するまで、ほかの利用者に見えない状態で保存されます。',
         },
         {
-          en: 'You can delete your account on My Page, or without the app at /legal/delete-account on this service’s website. That erases your profile, e-mail address, posts, photos, likes and comments. The record of moderators’ decisions stays, without your content. Any backups that the operator has made keep a copy until they are discarded.',
-          ja: 'アカウントはマイページから削除できます。アプリがなくても、このサービスのウェブサイトの /legal/delete-account で削除できます。プロフィール、メールアドレス、投稿、写真、いいね、コメントが消去されます。管理者の対応記録は、投稿内容を含まない形で残ります。運営者がバックアップを作成している場合、その破棄まで複製が残ります。',
+          en: 'You can delete your account on My Page, or without the app at /legal/delete-account on this service’s website. That erases your profile, e-mail address, posts, photos, likes, comments, reports and blocks. The record of moderators’ decisions stays, without your content. Any backups that the operator has made keep a copy until they are discarded.',
+          ja: 'アカウントはマイページから削除できます。アプリがなくても、このサービスのウェブサイトの /legal/delete-account で削除できます。プロフィール、メールアドレス、投稿、写真、いいね、コメント、報告、ブロックが消去されます。管理者の対応記録は、投稿内容を含まない形で残ります。運営者がバックアップを作成している場合、その破棄まで複製が残ります。',
         },
       ],
     },
