@@ -1,4 +1,4 @@
-import { type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
+import { onlineManager, type QueryKey, replaceEqualDeep } from '@tanstack/react-query';
 import { mapPages, type Pages } from './paging';
 import { queryClient } from './queryClient';
 
@@ -26,4 +26,13 @@ export function editCache<Data>(
 /** Takes the matching items out of every cached list under a key. */
 export function dropFromLists<Item>(lists: QueryKey, matches: (item: Item) => boolean): void {
   editCache<Pages<Item>>(lists, data => mapPages(data, items => items.filter(it => !matches(it))));
+}
+
+/** Makes a list's next refetch one request, however far it was read. Offline, it is kept whole. */
+export function keepFirstPage(list: QueryKey): void {
+  if (!onlineManager.isOnline()) return;
+  queryClient.setQueryData<Pages<unknown>>(
+    list,
+    data => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
+  );
 }

@@ -1,6 +1,7 @@
 import type { Profile } from '@kochi/domain';
 import { useQuery } from '@tanstack/react-query';
 import { fetchProfile } from '../api/accounts';
+import { keepFirstPage } from '../api/editCache';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { updateProfile, useStanding } from './session';
@@ -24,5 +25,6 @@ export function useProfileSync(): void {
 /** Cached posts and comments carry the old name, so everything is fetched again. */
 export async function adoptRenamedProfile(profile: Profile): Promise<void> {
   await updateProfile(profile);
+  keepFirstPage(queryKeys.ownPosts);
   void queryClient.invalidateQueries();
 }

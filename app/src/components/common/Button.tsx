@@ -52,6 +52,7 @@ export function Button({
 const useStyles = themedStyles(colors => ({
   button: {
     minHeight: 48,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

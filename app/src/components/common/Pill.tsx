@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: corner.pill,
+    borderRadius: corner.tile,
   },
 });

@@ -5,9 +5,7 @@ export const myPage = {
   rename: { en: 'Edit account name', ja: 'アカウント名を変更' },
   save: { en: 'Save', ja: '保存' },
   renamed: { en: 'Account name changed.', ja: 'アカウント名を変更しました。' },
-  moderation: { en: 'Moderation', ja: '報告の確認' },
   openReports: { en: '{{total}} open', ja: '未対応{{total}}件' },
-  blockedUsers: { en: 'Blocked users', ja: 'ブロック中のユーザー' },
   ownPosts: { en: 'Your posts', ja: '自分の投稿' },
   empty: { en: "You haven't posted yet.", ja: 'まだ投稿がありません。' },
   deletePost: { en: 'Delete your photo of {{place}}', ja: '{{place}}の写真を削除' },
@@ -31,7 +29,7 @@ export const myPage = {
     ja: '未投稿の写真が{{count}}枚あります。このアカウントで再びログインするまで、この端末に残ります。',
   },
   waitingErasedToo: {
-    en: 'So are any photos still waiting on this phone.',
+    en: 'Photos still waiting on this phone are erased too.',
     ja: 'この端末に残っている未投稿の写真も削除されます。',
   },
 };

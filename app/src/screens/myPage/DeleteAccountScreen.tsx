@@ -22,9 +22,8 @@ export function DeleteAccountScreen(): ReactElement {
       <Text variant="heading" role="heading">
         {t('myPage.cannotBeUndone')}
       </Text>
-      <Text color="inkMuted">
-        {t('myPage.whatIsErased')} {t('myPage.waitingErasedToo')}
-      </Text>
+      <Text color="inkMuted">{t('myPage.whatIsErased')}</Text>
+      <Text color="inkMuted">{t('myPage.waitingErasedToo')}</Text>
       <FormField
         control={form.control}
         name="confirmation"

@@ -1,9 +1,11 @@
 import type { QueryKey } from '@tanstack/react-query';
+import { keepFirstPage } from '../../api/editCache';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 
 /** Fetches all that My Page shows again. The own posts' key covers the removed ones. */
 export function refreshMyPage(): Promise<unknown> {
+  keepFirstPage(queryKeys.ownPosts);
   return refresh(queryKeys.profile, queryKeys.ownPosts, queryKeys.reportSummary);
 }
 

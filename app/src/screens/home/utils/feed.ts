@@ -1,6 +1,6 @@
 import { LIMITS, type Post } from '@kochi/domain';
-import { type InfiniteData, infiniteQueryOptions, onlineManager } from '@tanstack/react-query';
-import { editCache } from '../../../api/editCache';
+import { type InfiniteData, infiniteQueryOptions } from '@tanstack/react-query';
+import { editCache, keepFirstPage } from '../../../api/editCache';
 import { type Cursor, fetchPage, pagedQuery } from '../../../api/paging';
 import { queryClient } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
@@ -26,12 +26,7 @@ export const cachedFeed = (): Feed | undefined => queryClient.getQueryData<Feed>
 
 /** Starts the grid again from the newest posts, with one request. The grid must be at its top. */
 export async function refreshFeed(): Promise<void> {
-  if (onlineManager.isOnline()) {
-    queryClient.setQueryData<Feed>(
-      queryKeys.feed,
-      feed => feed && { pages: feed.pages.slice(0, 1), pageParams: [null] },
-    );
-  }
+  keepFirstPage(queryKeys.feed);
   await queryClient.refetchQueries({ queryKey: queryKeys.feed, exact: true });
 }
 

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   words: { flexGrow: 1, flexBasis: 140 },
-  button: { maxWidth: '100%', marginRight: -space.sm },
+  button: { marginRight: -space.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
+import { ButtonPair } from '../../../components/common/ButtonPair';
 import { Card } from '../../../components/common/Card';
 import { Pill } from '../../../components/common/Pill';
 import { Text } from '../../../components/common/Text';
@@ -41,7 +42,7 @@ export function QueueCard({ item, ready, onDecide }: Props): ReactElement {
       <AuthorRow author={author} detail={record} ready={ready} />
       <Reasons reasons={item.reasons} />
       <ReportList item={item} />
-      <View style={styles.wrap}>
+      <ButtonPair>
         {(['dismiss', 'remove'] as const).map(verdict => (
           <Button
             key={verdict}
@@ -49,10 +50,9 @@ export function QueueCard({ item, ready, onDecide }: Props): ReactElement {
             label={t(`moderation.${verdict}`)}
             disabled={!ready}
             onPress={() => onDecide({ item, verdict })}
-            style={styles.verdict}
           />
         ))}
-      </View>
+      </ButtonPair>
     </Card>
   );
 }
@@ -75,5 +75,4 @@ function Reasons({ reasons }: Pick<QueueItem, 'reasons'>): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  verdict: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.md },
 });

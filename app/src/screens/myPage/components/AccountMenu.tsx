@@ -18,7 +18,7 @@ export function AccountMenu({ profile }: { profile: Profile }): ReactElement {
       {active && (
         <MenuRow
           icon="ban-outline"
-          title={t('myPage.blockedUsers')}
+          title={t('blocks.title')}
           onPress={() => navigation.navigate('BlockedUsers')}
         />
       )}
@@ -45,7 +45,7 @@ function ModerationRow(): ReactElement {
   return (
     <MenuRow
       icon="shield-checkmark-outline"
-      title={t('myPage.moderation')}
+      title={t('moderation.title')}
       badge={total ? t('myPage.openReports', { total }) : undefined}
       onPress={() => navigation.navigate('Moderation')}
     />

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
+import { ButtonPair } from '../../../components/common/ButtonPair';
 import { type Photo, type PhotoStatus, retryPhoto, StatusLine } from '../../../queue';
-import { space } from '../../../styles/theme';
 import { goHome } from '../goHome';
 
 interface DraftProps {
@@ -16,22 +15,16 @@ interface DraftProps {
 export function DraftButtons({ disabled, onRetake, onPost }: DraftProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
+    <ButtonPair>
       <Button
         kind="outlined"
         icon="camera-outline"
         label={t('preview.retake')}
         disabled={disabled}
         onPress={onRetake}
-        style={styles.button}
       />
-      <Button
-        label={t('preview.post')}
-        disabled={disabled}
-        onPress={onPost}
-        style={styles.button}
-      />
-    </View>
+      <Button label={t('preview.post')} disabled={disabled} onPress={onPost} />
+    </ButtonPair>
   );
 }
 
@@ -48,25 +41,14 @@ export function SendingControls({ photo, status }: SendingProps): ReactElement {
   return (
     <>
       <StatusLine status={status} />
-      <View style={styles.row}>
-        <Button
-          kind="outlined"
-          label={t('queue.backToHome')}
-          onPress={() => goHome(navigation)}
-          style={styles.button}
-        />
+      <ButtonPair>
+        <Button kind="outlined" label={t('queue.backToHome')} onPress={() => goHome(navigation)} />
         <Button
           label={t(stopped ? 'common.retry' : 'preview.post')}
           busy={!stopped}
           onPress={() => void retryPhoto(photo)}
-          style={styles.button}
         />
-      </View>
+      </ButtonPair>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
-  button: { flex: 1, paddingHorizontal: space.sm },
-});

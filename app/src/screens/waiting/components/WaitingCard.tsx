@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button';
+import { ButtonPair } from '../../../components/common/ButtonPair';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import {
@@ -40,24 +41,18 @@ export function WaitingCard({ photo }: { photo: Photo }): ReactElement {
             </Text>
           </View>
           {photo.caption !== '' && <Text numberOfLines={2}>{photo.caption}</Text>}
-          <StatusLine status={status} />
         </View>
       </View>
-      <View style={styles.buttons}>
-        <Button
-          kind="danger"
-          label={t('queue.discard')}
-          onPress={() => void discard()}
-          style={styles.button}
-        />
+      <StatusLine status={status} />
+      <ButtonPair>
+        <Button kind="danger" label={t('queue.discard')} onPress={() => void discard()} />
         <Button
           kind="outlined"
           label={t(isDraft ? 'queue.open' : 'common.retry')}
           disabled={status.kind === 'sending'}
           onPress={isDraft ? open : () => void retryPhoto(photo)}
-          style={styles.button}
         />
-      </View>
+      </ButtonPair>
     </Card>
   );
 }
@@ -66,6 +61,4 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
   print: { width: 90 },
   words: { flex: 1, gap: space.sm },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
 });
