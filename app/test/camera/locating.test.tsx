@@ -1,6 +1,6 @@
 import { after, button, draw, moveApp, openCamera, pass, press } from './phone';
 import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Linking, NativeModules, Platform } from 'react-native';
 import { sensor } from '../support/fakeCamera';
 import { gps, OSAKA } from '../support/fakeLocation';
 import { user } from '../support/fakePermissions';
@@ -142,5 +142,24 @@ test('"no fix yet" from iOS is not taken for location being off', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   await openCamera();
   await after(() => gps.fail(2));
+  await expectOpensOnNextFix();
+});
+
+test('a location module that throws leads to Retry, not to an endless check', async () => {
+  jest.spyOn(NativeModules.RNCGeolocation, 'startObserving').mockImplementationOnce(() => {
+    throw new Error('The location service died.');
+  });
+  await openCamera();
+  await press('Retry');
+  await expectOpensOnNextFix();
+});
+
+test('after a timeout, the satellites get an unbroken 45 s without being asked', async () => {
+  await openCamera();
+  await pass(20_000);
+  const watch = gps.watching;
+  expect(watch).toMatchObject({ enableHighAccuracy: true });
+  await pass(40_000);
+  expect(gps.watching).toBe(watch);
   await expectOpensOnNextFix();
 });

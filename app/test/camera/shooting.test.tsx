@@ -5,7 +5,8 @@ import { currentSession } from '../../src/auth/session';
 import { t } from '../../src/i18n';
 import { composePrint } from '../../src/print';
 import { store } from '../../src/queue/appQueue';
-import { disk, pictureAt, pictures, sensor, viewShot } from '../support/fakeCamera';
+import { pictureAt, sensor, viewShot } from '../support/fakeCamera';
+import { disk } from '../support/fakeFileSystem';
 import { gps, KOCHI_CITY, OSAKA } from '../support/fakeLocation';
 
 const MINUTE = 60_000;
@@ -48,12 +49,9 @@ describe.each([
     }
 
     await draw();
-    expect([...pictures]).toEqual([
-      [
-        expect.stringMatching(/^\/documents\//),
-        { width: 1080, height: 1320, format: 'jpg', quality: 0.85 },
-      ],
-    ]);
+    expect([...disk.files.keys()]).toEqual([expect.stringContaining(disk.documents)]);
+    const print = pictureAt(await store.files.uri(kept()[0].printFile));
+    expect(print).toEqual({ width: 1080, height: 1320, format: 'jpg', quality: 0.85 });
     expect(button('Retake')).toBeVisible();
   });
 });
@@ -145,8 +143,9 @@ test.each([
 describe('a shot that fails says why, leaves no file, and can be taken again', () => {
   const FAULTS = {
     async 'a full disk'() {
-      disk.moveFile.mockRejectedValueOnce(new Error('ENOSPC (No space left on device)'));
+      disk.full = true;
       await draw();
+      disk.full = false;
     },
     async 'a failed snapshot'() {
       viewShot.captureRef.mockRejectedValueOnce(new Error('Failed to snapshot view tag 1'));
@@ -162,7 +161,7 @@ describe('a shot that fails says why, leaves no file, and can be taken again', (
     await strike();
     const reason = t(name === 'a full disk' ? 'errors.disk_full' : 'errors.unexpected');
     expect(screen.getByText(reason)).toBeVisible();
-    expect(pictures.size).toBe(0);
+    expect(disk.files.size).toBe(0);
 
     await shoot();
     expect(kept()).toHaveLength(1);

@@ -1,16 +1,13 @@
 import { createElement, useEffect, useState } from 'react';
 import { NativeModules, PixelRatio, Platform } from 'react-native';
+import { disk, readUri } from './fakeFileSystem';
 
-/**
- * The phone's pictures, by path. Each is a size, a format and an EXIF orientation, as stored; the
- * camera, the resizer and the snapshot below treat them as the libraries' native code does.
- */
-export const pictures = new Map();
+// A picture's file holds its size, format and EXIF orientation. The camera, the resizer and the
+// snapshot below treat those as the libraries' native code does.
 
 export const sensor = { shot: {}, shots: 0, running: false, facing: null, broken: false };
 
 beforeEach(() => {
-  pictures.clear();
   const shot = { width: 1920, height: 1440, orientation: 6 };
   Object.assign(sensor, { shot, shots: 0, running: false, broken: false });
 });
@@ -18,15 +15,15 @@ beforeEach(() => {
 let lastName = 0;
 
 function write(picture) {
-  const path = `/temporary/${++lastName}`;
-  pictures.set(path, picture);
+  const path = `/tmp/${++lastName}`;
+  disk.files.set(path, JSON.stringify(picture));
   return path;
 }
 
 export function pictureAt(uri) {
-  const picture = uri.startsWith('file://') && pictures.get(uri.slice('file://'.length));
+  const picture = uri.startsWith('file://') && readUri(uri);
   if (!picture) throw new Error(`No file at ${uri}`);
-  return picture;
+  return JSON.parse(picture);
 }
 
 jest.doMock('react-native-vision-camera', () => ({
@@ -81,17 +78,3 @@ export const viewShot = {
 };
 
 jest.doMock('react-native-view-shot', () => viewShot);
-
-export const disk = {
-  DocumentDirectoryPath: '/documents',
-  exists: async path => pictures.has(path),
-  mkdir: async () => {},
-  readdir: async () => [],
-  unlink: async path => void pictures.delete(path),
-  moveFile: jest.fn(async (from, to) => {
-    pictures.set(to, pictureAt(`file://${from}`));
-    pictures.delete(from);
-  }),
-};
-
-jest.doMock('@dr.pogodin/react-native-fs', () => disk);

@@ -21,7 +21,7 @@ NativeModules.RNCGeolocation = {
   addListener() {},
   removeListeners() {},
   startObserving(options) {
-    gps.watching = options;
+    gps.watching = { ...options };
     if (!gps.switchedOn) void Promise.resolve(Platform.OS === 'ios' ? 1 : 2).then(gps.fail);
   },
   stopObserving() {

@@ -23,8 +23,8 @@ function listen({ satellites, patienceMs }: typeof TOWERS, signal: AbortSignal):
   return new Promise(resolve => {
     let rough: Fix | undefined;
     const giveUp = (): void => finish(rough ?? 'timeout');
-    const timers = [setTimeout(giveUp, patienceMs)];
     const stopWatching = watchFixes({ satellites, onFix, onRefusal: finish });
+    const timers = [setTimeout(giveUp, patienceMs)];
     signal.addEventListener('abort', giveUp);
 
     function onFix(fix: Fix): void {

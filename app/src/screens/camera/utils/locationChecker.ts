@@ -17,6 +17,9 @@ const REFRESH_MS = 60_000;
 /** Whoever steps outdoors for a better signal should find the camera ready. */
 const REFRESH_AFTER_ERROR_MS = 5000;
 
+/** A device that fails in any other way also gets a Retry. */
+const NOT_FOUND: LocationEvent = { type: 'failed', problem: 'timeout' };
+
 /** Feeds the location check's state machine from the device and the geocoder. */
 export class LocationChecker {
   readonly store = createStore<LocationCheck>(() => ({ state: 'unknown' }));
@@ -29,7 +32,7 @@ export class LocationChecker {
     this.round = new AbortController();
     const { signal } = this.round;
     this.send({ type: 'refreshing' });
-    const event = await survey(this.store.getState(), signal);
+    const event = await survey(this.store.getState(), signal).catch(() => NOT_FOUND);
     if (signal.aborted) return;
     this.send(event);
     const delay = this.store.getState().state === 'error' ? REFRESH_AFTER_ERROR_MS : REFRESH_MS;
