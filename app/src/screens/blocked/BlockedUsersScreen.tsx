@@ -13,6 +13,7 @@ import { Placeholder } from '../../components/common/Placeholder';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
+import { useSettled } from '../../hooks/useSettled';
 import { space } from '../../styles/theme';
 import { timeAgo } from '../../utils/time';
 import { unblock } from './blocking';
@@ -23,11 +24,12 @@ export function BlockedUsersScreen(): ReactElement {
     queryKey: queryKeys.blocks,
     ...pagedQuery<BlockedUser>('/me/blocks'),
   });
+  const ready = useSettled(blocks.data);
   return (
     <Screen title={t('blocks.title')}>
       <PagedList
         query={blocks}
-        renderItem={({ item }) => <BlockedRow user={item} />}
+        renderItem={({ item }) => <BlockedRow user={item} ready={ready} />}
         empty={<Placeholder icon="ban-outline" text={t('blocks.empty')} />}
         contentContainerStyle={styles.list}
       />
@@ -35,7 +37,7 @@ export function BlockedUsersScreen(): ReactElement {
   );
 }
 
-function BlockedRow({ user }: { user: BlockedUser }): ReactElement {
+function BlockedRow({ user, ready }: { user: BlockedUser; ready: boolean }): ReactElement {
   const { t } = useTranslation();
   const undo = useAction(unblock);
   return (
@@ -52,6 +54,7 @@ function BlockedRow({ user }: { user: BlockedUser }): ReactElement {
         label={t('blocks.unblock')}
         aria-label={t('blocks.unblockName', { name: user.account_name })}
         busy={undo.busy}
+        disabled={!ready}
         onPress={() => undo.run(user)}
       />
     </Card>

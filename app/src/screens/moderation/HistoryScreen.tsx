@@ -8,9 +8,9 @@ import { queryKeys } from '../../api/queryKeys';
 import { PagedList } from '../../components/common/PagedList';
 import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/layout/Screen';
+import { useSettled } from '../../hooks/useSettled';
 import { space } from '../../styles/theme';
 import { HistoryCard } from './components/HistoryCard';
-import { useSettled } from './hooks/useSettled';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();

@@ -12,10 +12,10 @@ import { queryClient } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { toast } from '../../../components/common/toast';
 import { useAction } from '../../../hooks/useAction';
+import { useSettled } from '../../../hooks/useSettled';
 import { t } from '../../../i18n';
 import { unlistPost } from '../../../posts/postCache';
 import { errorText } from '../../../utils/errorText';
-import { useSettled } from './useSettled';
 
 export interface Decision {
   item: QueueItem;
