@@ -3,6 +3,7 @@ import { button, field, logIn, openTab, submitLogIn, text, tiles } from '../supp
 import { shoot } from '../support/camera';
 import { expect, test } from '../support/fixtures';
 import { cutNetwork, restoreNetwork } from '../support/network';
+import { keptFiles } from '../support/queue';
 
 const DELETED = 'Your account has been deleted.';
 
@@ -11,14 +12,6 @@ async function storedOnPhone(page: Page) {
   const { origins } = await page.context().storageState({ indexedDB: true });
   return JSON.stringify(origins);
 }
-
-const keptFiles = (page: Page) =>
-  page.evaluate(async () => {
-    const settled = request =>
-      new Promise(done => (request.onsuccess = () => done(request.result)));
-    const database = await settled(indexedDB.open('kochi-waiting-photos'));
-    return settled(database.transaction('files').objectStore('files').count());
-  });
 
 /** Ends on My Page, with one photo that could not be uploaded. */
 async function leavePhotoWaiting(page: Page) {
@@ -38,7 +31,7 @@ async function confirmDeletion(page: Page, typed = 'DELETE') {
 
 async function expectNothingLeftOf(page: Page, user) {
   await expect(button(page, 'Log in')).toBeVisible();
-  await expect.poll(() => keptFiles(page)).toBe(0);
+  await expect.poll(() => keptFiles(page)).toEqual([]);
   await expect.poll(() => storedOnPhone(page)).not.toMatch(new RegExp(`${user.id}|kochi.session`));
 }
 
@@ -97,7 +90,7 @@ test('an unanswered deletion erases the phone only once the server ends the sess
 
   await confirmDeletion(page);
   await expect(text(page, /^Cannot reach the server/)).toBeVisible();
-  expect(await keptFiles(page)).toBe(1);
+  expect(await keptFiles(page)).toHaveLength(1);
 
   await user.call('DELETE', '/me');
   await restoreNetwork(page);
