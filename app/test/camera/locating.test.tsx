@@ -1,4 +1,5 @@
-import { after, button, draw, moveApp, openCamera, pass, press } from './phone';
+import { after, button, draw, pass, press } from '../support/phone';
+import { moveApp, openCamera } from './cameraScreen';
 import { screen } from '@testing-library/react-native';
 import { Linking, NativeModules, Platform } from 'react-native';
 import { sensor } from '../support/fakeCamera';
@@ -65,6 +66,16 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(shutter()).toBeDisabled();
     await press('Retry');
     expect(screen.getByText('Checking location…')).toBeVisible();
+    await expectOpensOnNextFix();
+  });
+
+  test('after a timeout the satellites get long enough for a start without a signal', async () => {
+    await openCamera();
+    await pass(20_000);
+    const watch = gps.watching;
+    await pass(40_000);
+    expect(watch).toMatchObject({ enableHighAccuracy: true });
+    expect(gps.watching).toBe(watch);
     await expectOpensOnNextFix();
   });
 

@@ -1,4 +1,5 @@
-import { after, button, draw, openCamera, pass, press } from './phone';
+import { after, button, draw, pass, press } from '../support/phone';
+import { openCamera } from './cameraScreen';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image, PixelRatio, Platform, StyleSheet } from 'react-native';
 import { currentSession } from '../../src/auth/session';
@@ -53,6 +54,16 @@ describe.each([
     const print = pictureAt(await store.files.uri(kept()[0].printFile));
     expect(print).toEqual({ width: 1080, height: 1320, format: 'jpg', quality: 0.85 });
     expect(button('Retake')).toBeVisible();
+  });
+
+  test('the word’s shade is equally wide in the print’s pixels', async () => {
+    await aim();
+    await press('Take photo');
+    const [staged] = screen.getAllByText('Kochi', { includeHiddenElements: true });
+    const { textShadowRadius } = StyleSheet.flatten(staged.props.style);
+    // Android reads this one length as pixels.
+    expect(textShadowRadius * (os === 'android' ? 1 : density)).toBeCloseTo(56);
+    await draw();
   });
 });
 
