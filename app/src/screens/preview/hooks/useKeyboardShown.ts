@@ -5,6 +5,8 @@ export function useKeyboardShown(): boolean {
   const [shown, setShown] = useState(false);
   useEffect(() => {
     const listeners = [
+      // iOS shortens the screen on this event, and scrolls to the field as it is laid out then.
+      Keyboard.addListener('keyboardWillShow', () => setShown(true)),
       Keyboard.addListener('keyboardDidShow', () => setShown(true)),
       Keyboard.addListener('keyboardDidHide', () => setShown(false)),
     ];
