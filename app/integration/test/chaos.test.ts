@@ -30,15 +30,13 @@ test(
         const listener = await listen(user);
         const roll = () => rolls.next().value;
         const ads: string[] = [];
-        const faults = { cut: 0, lost: 0, killedAtAd: 0 };
+        const faults = { cut: 0, lost: 0 };
+        const killedAtAd = new Set<string>();
 
         phone.chaos = step => {
           const luck = roll();
           if (luck < 2) return phone.killBefore;
-          if (luck < 4) {
-            if (step === 'erase') faults.killedAtAd++;
-            return phone.killAfter;
-          }
+          if (luck < 4) return phone.killAfter;
           if (!NETWORK_STEPS.includes(step) || luck >= 28) return undefined;
           return luck < 16 ? (faults.cut++, cut) : (faults.lost++, loseReply);
         };
@@ -58,7 +56,10 @@ test(
             phone.timers[0]?.fire();
             await persist(phone, async () => {
               const owed = phone.store.photos.find(photo => photo.stage === 'posted');
-              if (owed && (await claimAd(phone.store, owed.id))) ads.push(owed.id);
+              if (!owed) return;
+              killedAtAd.add(owed.id);
+              if (await claimAd(phone.store, owed.id)) ads.push(owed.id);
+              killedAtAd.delete(owed.id);
             });
             await nextTurn();
           }
@@ -85,7 +86,8 @@ test(
 
         // An ad is struck off before it is shown, so a kill between the two skips it.
         expect(new Set(ads).size).toBe(ads.length);
-        expect(ads.length + faults.killedAtAd).toBe(PHOTOS);
+        expect(new Set([...ads, ...killedAtAd]).size).toBe(PHOTOS);
+        expect(ads.length).toBeGreaterThan(0.9 * PHOTOS);
 
         phone.chaos = () => undefined;
         phone.relaunch();
