@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const REFERENCE = '**/*.reference.test.ts';
+const SERVICES = '**/*.services.test.ts';
 
 export default defineConfig({
   test: {
@@ -12,12 +13,21 @@ export default defineConfig({
         test: {
           name: 'standalone',
           include: ['{domain,map,server,bench,app/integration}/test/**/*.test.ts'],
-          exclude: [REFERENCE],
+          exclude: [REFERENCE, SERVICES],
         },
       },
       {
         extends: true,
         test: { name: 'reference', include: [`{domain,map,server}/test/${REFERENCE}`] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'services',
+          include: ['server/test/**/*.test.ts'],
+          exclude: [REFERENCE],
+          globalSetup: 'server/test/support/scratchServices.ts',
+        },
       },
       {
         test: {

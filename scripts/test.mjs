@@ -3,7 +3,8 @@ import path from 'node:path';
 import { installMissing } from './install.mjs';
 import { inRoot, run } from './project.mjs';
 
-const project = process.argv.includes('--reference') ? 'reference' : 'standalone';
+const project =
+  ['reference', 'services'].find(name => process.argv.includes(`--${name}`)) ?? 'standalone';
 
 /** @param {string} name @returns {[string, string]} */
 function folderSetting(name) {
@@ -21,4 +22,6 @@ const env =
 installMissing({ dev: true });
 run('vitest', ['run', '--project', project], { env });
 if (project === 'standalone') run('jest', [], { cwd: inRoot('app'), env });
-run('playwright', ['test', '--project', project], { cwd: inRoot('e2e'), env });
+if (project !== 'services') {
+  run('playwright', ['test', '--project', project], { cwd: inRoot('e2e'), env });
+}

@@ -9,6 +9,7 @@ import { OperatorError } from './operatorError';
 import { previewRoutes } from './preview';
 import { createServer } from './server';
 import type { Settings } from './settings';
+import { stopOnSignals, stopWithNpm } from './shutdown';
 
 // This file and its bundle are both two folders below the project's root.
 const PREVIEW_FOLDER = fileURLToPath(new URL('../../dist/preview', import.meta.url));
@@ -25,6 +26,7 @@ export async function serve(settings: Settings): Promise<void> {
 export async function start(settings: Settings): Promise<void> {
   const { api, gateFile } = await assemble(settings, { allowStarter: true, unsentMail: printMail });
   api.register(previewRoutes, { folder: PREVIEW_FOLDER, gateFile });
+  stopWithNpm(api);
   console.log(`Kochi is running. Open ${await listen(api, LOOPBACK, settings.PORT)}`);
 }
 
@@ -61,6 +63,6 @@ async function listen(api: Api, host: string, port: number): Promise<string> {
     }
     throw error;
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void api.close());
+  stopOnSignals(api);
   return address;
 }

@@ -74,9 +74,13 @@ export async function createServer({ logStream, ...parts }: ServerParts): Promis
     limits: await createRateLimits(api, settings, database),
   };
 
-  guardRoutes(api, database);
-  // Each feature has its own scope, so that its plugins' hooks cost the others nothing.
-  for (const routes of FEATURES) api.register(async (scope: Api) => routes(scope, services));
+  addRoutes(api, services);
   sweepRegularly(api, services);
   return { api, services };
+}
+
+export function addRoutes(api: Api, services: Services): void {
+  guardRoutes(api, services.database);
+  // Each feature has its own scope, so that its plugins' hooks cost the others nothing.
+  for (const routes of FEATURES) api.register(async (scope: Api) => routes(scope, services));
 }

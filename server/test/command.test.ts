@@ -1,13 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readSettings } from '../src/settings';
-import { Client, kochi, map, ok, outcome, scratchData, startScene, startServer } from './support';
-
-async function emptyData() {
-  const data = await scratchData();
-  onTestFinished(data.remove);
-  return data.env;
-}
+import { Client, emptyData, kochi, map, ok, outcome, startScene, startServer } from './support';
 
 describe('settings', () => {
   test('blank ones are unset, and stray spaces and case are forgiven', () => {
@@ -23,12 +17,21 @@ describe('settings', () => {
     ['PORT', 'eighty'],
     ['PORT', '70000'],
     ['DATABASE_URL', 'mysql://kochi:secret@127.0.0.1/kochi'],
+    ['S3_ENDPOINT', 's3.example.com'],
+    ['S3_ENDPOINT', 'https://key:secret@s3.example.com'],
+    ['S3_BUCKET', 's3://kochi'],
     ['PUBLIC_URL', 'kochi.example.com'],
     ['SMTP_URL', 'kochi:secret@127.0.0.1'],
     ['TRUST_PROXY', 'true'],
     ['RATE_LIMITS', 'no'],
   ])('a bad %s is named, and its value is not printed', (name, value) => {
     expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must(?!.*secret)`));
+  });
+
+  test('half of the S3 settings are refused, naming the rest', () => {
+    expect(() => readSettings({ S3_BUCKET: 'kochi', S3_ACCESS_KEY_ID: 'key' })).toThrow(
+      /^S3_ENDPOINT must be set.*\nS3_SECRET_ACCESS_KEY must be set/,
+    );
   });
 });
 

@@ -1,14 +1,13 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../src/db/database';
 import { readSettings } from '../src/settings';
-import { scratchData } from './support';
+import { emptyData } from './support';
 
 async function setUp() {
-  const data = await scratchData();
-  onTestFinished(data.remove);
+  const settings = readSettings(await emptyData());
   const published = [];
   const open = async () => {
-    const database = await openDatabase(readSettings(data.env), events => published.push(events));
+    const database = await openDatabase(settings, events => published.push(events));
     onTestFinished(database.close);
     return database;
   };

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '../src/time';
 import {
+  claiming,
   colourOf,
   formWith,
   ok,
@@ -14,15 +15,6 @@ import {
   startServer,
   travel,
 } from './support';
-
-/** The print, with a header that claims another size. */
-function claiming(side: number) {
-  const bytes = Buffer.from(PRINT_JPEG);
-  const frameHeader = bytes.indexOf(Buffer.from([0xff, 0xc0]));
-  bytes.writeUInt16BE(side, frameHeader + 5);
-  bytes.writeUInt16BE(side, frameHeader + 7);
-  return bytes;
-}
 
 const paddedTo = size => Buffer.concat([PRINT_JPEG], size);
 

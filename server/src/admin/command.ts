@@ -1,5 +1,3 @@
-import { openDatabase } from '../db/database';
-import { createEventBus } from '../events';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
 import { TASKS } from './tasks';
@@ -13,16 +11,10 @@ const USAGE = [
   ),
 ].join('\n');
 
-/** Runs one of the operator's tasks. The server may be running or not. */
+/** Runs one of the operator's tasks. */
 export async function admin(settings: Settings, [name = 'help', ...args]: string[]): Promise<void> {
   if (['help', '--help', '-h'].includes(name)) return console.log(USAGE);
   const task = tasks.get(name);
   if (task?.takes.length !== args.length) throw new OperatorError(USAGE);
-
-  const database = await openDatabase(settings, createEventBus().publish);
-  try {
-    console.log(await task.run(database, ...args));
-  } finally {
-    await database.close();
-  }
+  console.log(await task.run(settings, ...args));
 }

@@ -1,50 +1,64 @@
-import type { Profile } from '@kochi/domain';
-import { type Account, findAccountByEmail, updateAccount } from '../accounts/queries';
-import { issueResetCode, RESET_CODE_MINUTES } from '../accounts/resetCodes';
-import type { Database } from '../db/database';
+import { type Database, withDatabase } from '../db/database';
 import { summariseQueue } from '../moderation/queue';
-import { OperatorError } from '../operatorError';
+import type { Settings } from '../settings';
+import { configuredStore } from '../storage/openStore';
+import { markStore } from '../storage/pairing';
 import { HOUR, MINUTE } from '../time';
+import { describeResetCode, setRole } from './accounts';
+import { backUp, restore } from './backup';
+import { move } from './move';
 
 export interface Task {
   /** The names of its arguments, all of them required. */
   takes: string[];
   does: string;
   /** Returns what to tell the operator. */
-  run(database: Database, ...args: string[]): Promise<string>;
+  run(settings: Settings, ...args: string[]): Promise<string>;
 }
 
 export const TASKS: Record<string, Task> = {
   promote: {
     takes: ['EMAIL'],
     does: 'Make an account an admin',
-    run: (database, email) => setRole(database, email, 'admin'),
+    run: (settings, email) => withDatabase(settings, database => setRole(database, email, 'admin')),
   },
   demote: {
     takes: ['EMAIL'],
     does: 'Make an admin an ordinary user',
-    run: (database, email) => setRole(database, email, 'user'),
+    run: (settings, email) => withDatabase(settings, database => setRole(database, email, 'user')),
   },
   queue: {
     takes: [],
     does: 'Show how many reported items await review, and the oldest one’s age',
-    run: describeQueue,
+    run: settings => withDatabase(settings, describeQueue),
   },
   'reset-code': {
     takes: ['EMAIL'],
     does: 'Issue a password reset code for you to pass on',
-    run: describeResetCode,
+    run: (settings, email) =>
+      withDatabase(settings, database => describeResetCode(database, email)),
+  },
+  backup: {
+    takes: ['FOLDER'],
+    does: 'Copy the embedded database and its images, even while the server runs',
+    run: backUp,
+  },
+  restore: {
+    takes: ['FOLDER'],
+    does: 'Copy a backup into a DATA_DIR that has no database',
+    run: restore,
+  },
+  move: {
+    takes: [],
+    does: 'Copy a stopped server’s DATA_DIR to DATABASE_URL and the S3 store',
+    run: move,
+  },
+  'adopt-store': {
+    takes: [],
+    does: 'Accept the configured image store, after losing the one this database had',
+    run: adoptStore,
   },
 };
-
-async function setRole(database: Database, email: string, role: Profile['role']): Promise<string> {
-  const { id, account_name } = await accountOf(database, email);
-  await database.write(async tx => {
-    await updateAccount(tx, id, { role });
-    tx.publish({ type: 'access.changed', user_id: id });
-  });
-  return `${account_name} is now ${role === 'admin' ? 'an admin' : 'an ordinary user'}.`;
-}
 
 async function describeQueue(database: Database): Promise<string> {
   const { open_count, oldest_at } = await summariseQueue(database.read);
@@ -54,16 +68,7 @@ async function describeQueue(database: Database): Promise<string> {
   return `${size}\nOldest report: ${Math.floor(age / HOUR)} h ${Math.floor((age % HOUR) / MINUTE)} min ago`;
 }
 
-async function describeResetCode(database: Database, email: string): Promise<string> {
-  const { id, account_name } = await accountOf(database, email);
-  const code = await issueResetCode(database, id);
-  return `Reset code for ${account_name}: ${code}\nIt works once, within ${RESET_CODE_MINUTES} minutes.`;
-}
-
-async function accountOf(database: Database, email: string): Promise<Account> {
-  const account = await findAccountByEmail(database.read, email);
-  if (account) return account;
-  throw new OperatorError(
-    `No account has the address ${email}. Check it, and that DATA_DIR or DATABASE_URL is the server’s.`,
-  );
+async function adoptStore(settings: Settings): Promise<string> {
+  await withDatabase(settings, ({ read }) => markStore(read, configuredStore(settings)));
+  return 'The server will now start with this store. Images that are not in it answer 404.';
 }

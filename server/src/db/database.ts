@@ -49,3 +49,12 @@ export async function openDatabase(settings: Settings, publish: Listener): Promi
     },
   };
 }
+
+/** Opens the database for one task of a process that serves nobody. */
+export async function withDatabase<Result>(
+  settings: Settings,
+  task: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await openDatabase(settings, () => {});
+  return task(database).finally(database.close);
+}

@@ -5,6 +5,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import type { Settings } from '../settings';
 import { MINUTE, SECOND } from '../time';
 import type { Api } from './api';
+import { answerStalledBodies, drainOnClose } from './connections';
 import { sendError } from './errors';
 import { Refusal } from './refusal';
 
@@ -18,8 +19,10 @@ export async function createApi(settings: Settings, logStream: Writable): Promis
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: JSON_BYTES,
     // Long enough to send a print on one bar of signal, as long as bytes keep coming.
-    requestTimeout: 3 * MINUTE,
-    connectionTimeout: 60 * SECOND,
+    requestTimeout: 15 * MINUTE,
+    connectionTimeout: 30 * SECOND,
+    // What reaches a closing server on an open connection is served too.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -30,6 +33,8 @@ export async function createApi(settings: Settings, logStream: Writable): Promis
   api.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   api.removeContentTypeParser('text/plain');
   ignoreTypeOfEmptyBodies(api);
+  answerStalledBodies(api);
+  drainOnClose(api);
   if (settings.LOG_LEVEL === 'debug') logRequests(api);
 
   // TLS is the proxy's job: upgrading requests here would break a server on plain loopback.

@@ -2,6 +2,7 @@ import { type ErrorCode, type ErrorReply, ERRORS, isErrorCode, type Language } f
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isMissingParent } from '../db/engine';
 import { isOutage } from '../outage';
+import { cutOffSoon } from './connections';
 import { languageOf } from './language';
 import { Refusal } from './refusal';
 
@@ -16,8 +17,10 @@ const BY_STATUS: Partial<Record<number, ErrorCode>> = {
 /** Answers every failure in the API's one error form. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalToSend(error, request);
+  const { status } = ERRORS[refusal.code];
   if (refusal.code === 'unavailable') reply.header('retry-after', OUTAGE_RETRY_SECONDS);
-  reply.code(ERRORS[refusal.code].status).send(errorBody(refusal, languageOf(request)));
+  if (status === 413) cutOffSoon(request);
+  reply.code(status).send(errorBody(refusal, languageOf(request)));
 }
 
 /** What the caller is told of a failure. One that is the server's own fault is also logged. */

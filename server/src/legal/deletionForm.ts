@@ -46,7 +46,10 @@ export async function deletionFormRoutes(api: Api, services: Services): Promise<
 
   api.get(
     PATH,
-    { config: PUBLIC, schema: { summary: 'A web form that deletes an account' } },
+    {
+      config: PUBLIC,
+      schema: { summary: 'A web form that deletes an account', produces: ['text/html'] },
+    },
     async (_request, reply) => sendForm(reply),
   );
 
@@ -59,6 +62,7 @@ export async function deletionFormRoutes(api: Api, services: Services): Promise<
       schema: {
         summary: 'Delete an account from the web form',
         consumes: ['application/x-www-form-urlencoded'],
+        produces: ['text/html'],
         body: logInBody.extend(deletionConfirmation.shape),
       },
     },

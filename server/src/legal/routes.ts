@@ -31,6 +31,7 @@ export function legalRoutes(api: Api, { settings }: Services): void {
       config: PUBLIC,
       schema: {
         summary: 'A legal page as HTML, in the language of ?lang= or Accept-Language',
+        produces: ['text/html'],
         params: z.object({ page: z.enum(LEGAL_PAGE_NAMES) }),
       },
     },

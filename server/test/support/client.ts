@@ -73,6 +73,9 @@ export class User extends Client {
     this.id = profile.id;
   }
 
+  /** The same session, on another server process. */
+  at = ({ url }: { url: string }) => new User(url, this.token, this.profile);
+
   /** The same user, in a session of its own. */
   async logInAgain() {
     const credentials = { email: this.profile.email, password: PASSWORD };

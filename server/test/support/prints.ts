@@ -26,3 +26,12 @@ export async function colourOf(image: Buffer, region: sharp.Region) {
   pixels.forEach((value, index) => (sums[index % 3]! += value));
   return sums.map(sum => sum / (region.width * region.height));
 }
+
+/** The print, with a header that claims another size. */
+export function claiming(side: number) {
+  const bytes = Buffer.from(PRINT_JPEG);
+  const frameHeader = bytes.indexOf(Buffer.from([0xff, 0xc0]));
+  bytes.writeUInt16BE(side, frameHeader + 5);
+  bytes.writeUInt16BE(side, frameHeader + 7);
+  return bytes;
+}

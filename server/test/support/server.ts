@@ -5,7 +5,7 @@ import { ensureMap, loadGeocoder } from '@kochi/map';
 import { expect, onTestFinished } from 'vitest';
 import type { ZodType } from 'zod';
 import { smtpMailer } from '../../src/accounts/mail';
-import { TASKS } from '../../src/admin/tasks';
+import { setRole } from '../../src/admin/accounts';
 import type { Api } from '../../src/http/api';
 import { createServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
@@ -43,7 +43,7 @@ export async function launchServer(env: Record<string, string | undefined> = {})
 
   return {
     url: nobody.url,
-    env: data.env,
+    env: { ...data.env, ...env },
     api,
     services,
     db: services.database.read,
@@ -56,7 +56,7 @@ export async function launchServer(env: Record<string, string | undefined> = {})
 
     async signUpAdmin() {
       const admin = await signUp();
-      await TASKS.promote!.run(services.database, admin.profile.email);
+      await setRole(services.database, admin.profile.email, 'admin');
       return admin;
     },
 
