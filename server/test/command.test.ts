@@ -92,10 +92,15 @@ describe('admin, while the server runs', () => {
 
   test('a mistake fails with what to do', async () => {
     const server = await startServer();
-    const mistakes = [admin(server, 'promote', 'typo@example.com'), admin(server, 'promote')];
+    const mistakes = [
+      admin(server, 'promote', 'typo@example.com'),
+      admin(server, 'promote'),
+      admin({ env: { DATA_DIR: `${server.env.DATA_DIR}/typo` } }, 'queue'),
+    ];
     expect(await Promise.all(mistakes)).toEqual([
       { code: 1, output: expect.stringContaining('No account has the address typo@example.com') },
       { code: 1, output: expect.stringContaining('promote EMAIL') },
+      { code: 1, output: expect.stringContaining('There is no database at') },
     ]);
   });
 });

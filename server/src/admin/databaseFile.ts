@@ -10,13 +10,17 @@ export interface DatabaseFile {
   db: Db;
 }
 
+export function requireDatabaseFile(file: string): void {
+  if (!existsSync(file)) throw new OperatorError(`There is no database at ${file}.`);
+}
+
 /** Works on an embedded database as it is, without creating or migrating it. */
 export async function withDatabaseFile<Result>(
   file: string,
   options: Sqlite.Options,
   work: (opened: DatabaseFile) => Promise<Result>,
 ): Promise<Result> {
-  if (!existsSync(file)) throw new OperatorError(`There is no database at ${file}.`);
+  requireDatabaseFile(file);
   const connection = new Sqlite(file, options);
   try {
     return await work({ connection, db: queriesOn(connection) });

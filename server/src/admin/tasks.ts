@@ -1,4 +1,5 @@
 import { type Database, withDatabase } from '../db/database';
+import { sqliteFile } from '../db/sqlite';
 import { summariseQueue } from '../moderation/queue';
 import type { Settings } from '../settings';
 import { configuredStore } from '../storage/openStore';
@@ -6,6 +7,7 @@ import { markStore } from '../storage/pairing';
 import { HOUR, MINUTE } from '../time';
 import { describeResetCode, setRole } from './accounts';
 import { backUp, restore } from './backup';
+import { requireDatabaseFile } from './databaseFile';
 import { move } from './move';
 
 export interface Task {
@@ -20,23 +22,25 @@ export const TASKS: Record<string, Task> = {
   promote: {
     takes: ['EMAIL'],
     does: 'Make an account an admin',
-    run: (settings, email) => withDatabase(settings, database => setRole(database, email, 'admin')),
+    run: (settings, email) =>
+      withServersDatabase(settings, database => setRole(database, email, 'admin')),
   },
   demote: {
     takes: ['EMAIL'],
     does: 'Make an admin an ordinary user',
-    run: (settings, email) => withDatabase(settings, database => setRole(database, email, 'user')),
+    run: (settings, email) =>
+      withServersDatabase(settings, database => setRole(database, email, 'user')),
   },
   queue: {
     takes: [],
     does: 'Show how many reported items await review, and the oldest one’s age',
-    run: settings => withDatabase(settings, describeQueue),
+    run: settings => withServersDatabase(settings, describeQueue),
   },
   'reset-code': {
     takes: ['EMAIL'],
     does: 'Issue a password reset code for you to pass on',
     run: (settings, email) =>
-      withDatabase(settings, database => describeResetCode(database, email)),
+      withServersDatabase(settings, database => describeResetCode(database, email)),
   },
   backup: {
     takes: ['FOLDER'],
@@ -60,6 +64,15 @@ export const TASKS: Record<string, Task> = {
   },
 };
 
+/** A mistyped DATA_DIR must not get a new database, whose queue would look empty. */
+function withServersDatabase<Result>(
+  settings: Settings,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  if (!settings.DATABASE_URL) requireDatabaseFile(sqliteFile(settings.DATA_DIR));
+  return withDatabase(settings, work);
+}
+
 async function describeQueue(database: Database): Promise<string> {
   const { open_count, oldest_at } = await summariseQueue(database.read);
   const size = `Items awaiting review: ${open_count}`;
@@ -69,6 +82,6 @@ async function describeQueue(database: Database): Promise<string> {
 }
 
 async function adoptStore(settings: Settings): Promise<string> {
-  await withDatabase(settings, ({ read }) => markStore(read, configuredStore(settings)));
+  await withServersDatabase(settings, ({ read }) => markStore(read, configuredStore(settings)));
   return 'The server will now start with this store. Images that are not in it answer 404.';
 }
