@@ -13,15 +13,18 @@ export function Viewfinder({ ref, facing, active, onStatus }: ViewfinderProps): 
 
   useEffect(() => {
     if (!active) return;
+    const player = video.current!;
     let wanted = true;
     const opening = sampleScene ? openSampleScene() : openWebcam(facing);
     opening.then(
-      stream => wanted && (video.current!.srcObject = stream),
+      stream => wanted && (player.srcObject = stream),
       error => wanted && onStatus(isDenial(error) ? 'denied' : 'failed'),
     );
     return () => {
       wanted = false;
       onStatus('waiting');
+      // Paused first, it keeps its last picture when the camera stops.
+      player.pause();
       opening.then(stop, () => {});
     };
   }, [active, facing, sampleScene, onStatus]);

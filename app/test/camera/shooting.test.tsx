@@ -89,9 +89,11 @@ describe.each(['ios', 'android'])('on %s', os => {
     },
   );
 
-  test('the camera is off under Preview, and ready at once after Retake', async () => {
+  test('the camera rests from the shot on, and is ready at once after Retake', async () => {
     await aim();
-    await shoot();
+    await press('Take photo');
+    expect(sensor.running).toBe(false);
+    await draw();
     expect(sensor.running).toBe(false);
     await press('Retake');
     expect(sensor.running).toBe(true);

@@ -44,7 +44,7 @@ export function CameraScreen(): ReactElement {
               <Viewfinder
                 ref={shutter.lens}
                 facing={camera.facing}
-                active={onScreen}
+                active={onScreen && !shutter.framing}
                 onStatus={camera.report}
               />
             )}

@@ -26,7 +26,7 @@ export function Controls({ canShoot, busy, onShoot, onFlip }: Props): ReactEleme
         onPress={onShoot}
         style={styles.ring}
       >
-        <View style={[styles.disc, canShoot && styles.readyDisc]}>
+        <View style={[styles.disc, (canShoot || busy) && styles.readyDisc]}>
           {busy && <ActivityIndicator color={colors.onAccent} aria-hidden />}
         </View>
       </Touchable>

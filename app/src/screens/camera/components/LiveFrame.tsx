@@ -18,8 +18,10 @@ export function LiveFrame({ check, children }: Props): ReactElement {
 
   function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const largest = Math.min(layout.width / PRINT.width, layout.height / PRINT.height);
+    // A square of whole points leaves no seam around the picture.
+    const side = Math.floor(largest * PRINT.photoSide);
     // A browser lays a covered screen out at no size.
-    if (largest > 0) setPixel(largest);
+    if (side > 0) setPixel(side / PRINT.photoSide);
   }
 
   return (
