@@ -17,8 +17,13 @@ export interface Daemon {
   probe(): Promise<unknown>;
 }
 
-/** Starts a server and waits until it answers. Returns what stops it. */
-export async function startDaemon(daemon: Daemon): Promise<() => Promise<void>> {
+export interface RunningDaemon {
+  pid: number;
+  stop(): Promise<void>;
+}
+
+/** Starts a server and waits until it answers. */
+export async function startDaemon(daemon: Daemon): Promise<RunningDaemon> {
   const child = spawn(daemon.program, daemon.args, { ...daemon.options, stdio: 'pipe' });
   let log = '';
   const keep = (text: unknown): string => (log = (log + text).slice(-LOG_CHARACTERS));
@@ -35,9 +40,9 @@ export async function startDaemon(daemon: Daemon): Promise<() => Promise<void>> 
   }
 
   const deadline = performance.now() + START_MS;
-  while (child.exitCode === null && performance.now() < deadline) {
+  while (child.pid && child.exitCode === null && performance.now() < deadline) {
     const [answer] = await Promise.allSettled([daemon.probe()]);
-    if (answer.status === 'fulfilled') return stop;
+    if (answer.status === 'fulfilled') return { pid: child.pid, stop };
     await sleep(POLL_MS);
   }
   await stop();

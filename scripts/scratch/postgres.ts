@@ -3,7 +3,7 @@ import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import { freePorts, LOOPBACK, startDaemon } from './daemon';
+import { freePorts, LOOPBACK, type RunningDaemon, startDaemon } from './daemon';
 
 export interface ScratchPostgres {
   /** The `postgres` database, as a superuser. */
@@ -33,7 +33,7 @@ export async function startScratchPostgres(
   const urlOf = (name: string): string => `postgres://postgres@${LOOPBACK}:${port}/${name}`;
   const url = urlOf('postgres');
   const all = { port, listen_addresses: LOOPBACK, unix_socket_directories: '', ...settings };
-  const start = (): Promise<() => Promise<void>> =>
+  const start = (): Promise<RunningDaemon> =>
     startDaemon({
       program: path.join(programs, 'postgres'),
       args: ['-D', folder, ...Object.entries(all).map(([name, value]) => `--${name}=${value}`)],
@@ -41,7 +41,7 @@ export async function startScratchPostgres(
       stopSignal: 'SIGINT',
       probe: () => runStatement(url, 'select 1'),
     });
-  let shutDown = await start();
+  let server = await start();
 
   return {
     url,
@@ -50,11 +50,11 @@ export async function startScratchPostgres(
       return urlOf(name);
     },
     async pause() {
-      await shutDown();
-      return async () => void (shutDown = await start());
+      await server.stop();
+      return async () => void (server = await start());
     },
     async stop() {
-      await shutDown();
+      await server.stop();
       rmSync(folder, { recursive: true, force: true });
     },
   };

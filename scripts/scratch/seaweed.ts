@@ -26,7 +26,7 @@ export async function startScratchSeaweed(): Promise<{ s3: ScratchS3; stop(): Pr
   const ports = await freePorts(PORT_FLAGS.length);
   const s3 = { endpoint: `http://${LOOPBACK}:${ports[0]}`, ...KEYS };
 
-  const shutDown = await startDaemon({
+  const server = await startDaemon({
     program: 'weed',
     args: [
       'server',
@@ -55,7 +55,7 @@ export async function startScratchSeaweed(): Promise<{ s3: ScratchS3; stop(): Pr
     remove();
     throw new Error('SeaweedFS must be installed, with its weed on PATH.', { cause });
   });
-  return { s3, stop: () => shutDown().then(remove) };
+  return { s3, stop: () => server.stop().then(remove) };
 }
 
 /** Makes a signed request that must succeed, and returns the reply's text. */

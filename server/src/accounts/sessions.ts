@@ -6,7 +6,7 @@ import { DAY, fromNow, now } from '../time';
 import { type Account, profileOf } from './queries';
 
 /** A session ends after this long without use. */
-const IDLE_LIFETIME = 180 * DAY;
+export const IDLE_LIFETIME = 180 * DAY;
 const RENEWAL_STEP = DAY;
 
 /** Who is making a request, and with which session. */
