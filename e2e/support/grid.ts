@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import { tiles } from './app';
-import { isFeed } from './live';
 
 interface Posted {
   thumbnail_url: string;
@@ -17,14 +16,4 @@ export function scrollGrid(page: Page, by: number) {
     list.scrollTop += points;
     return { top: list.scrollTop, height: list.scrollHeight };
   }, by);
-}
-
-/** The addresses of the feed requests that the page makes from now on. */
-export function watchFeedRequests(page: Page) {
-  const urls: URL[] = [];
-  page.on('request', request => {
-    const url = new URL(request.url());
-    if (request.method() === 'GET' && isFeed(url)) urls.push(url);
-  });
-  return urls;
 }

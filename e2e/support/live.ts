@@ -21,3 +21,13 @@ export async function logInLive(page: Page, user: { email: string }) {
   await logIn(page, user);
   await caughtUp;
 }
+
+/** The addresses of the feed requests that the page makes from now on. */
+export function watchFeedRequests(page: Page) {
+  const urls: URL[] = [];
+  page.on('request', request => {
+    const url = new URL(request.url());
+    if (request.method() === 'GET' && isFeed(url)) urls.push(url);
+  });
+  return urls;
+}

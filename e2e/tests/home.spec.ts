@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { button, openTab, text, tiles } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { scrollGrid, tileOf, watchFeedRequests } from '../support/grid';
-import { isFeed, logInWithoutSocket } from '../support/live';
+import { scrollGrid, tileOf } from '../support/grid';
+import { isFeed, logInWithoutSocket, watchFeedRequests } from '../support/live';
 import { postMany } from '../support/users';
 
 const SCREEN = 700;

@@ -2,8 +2,8 @@ import type { WebSocketRoute } from '@playwright/test';
 import { button, logIn, openTab, text, tiles } from '../support/app';
 import { shoot } from '../support/camera';
 import { expect, test } from '../support/fixtures';
-import { scrollGrid, tileOf, watchFeedRequests } from '../support/grid';
-import { logInLive } from '../support/live';
+import { scrollGrid, tileOf } from '../support/grid';
+import { logInLive, watchFeedRequests } from '../support/live';
 import { cutNetwork, restoreNetwork } from '../support/network';
 import { postMany } from '../support/users';
 
