@@ -17,6 +17,12 @@ body {
   overflow: clip;
 }
 
+/* A covered screen keeps its layout, as on a phone. A list that lost it would lose its place. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @media (min-width: 760px) {
   html {
     display: grid;

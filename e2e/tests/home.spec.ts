@@ -66,7 +66,11 @@ test('far down, few tiles are mounted, and the way back up loads again without a
   await expect(tiles(page).first()).toBeVisible();
 
   await scrollUntilShown(page, posts[130], SCREEN / 2);
-  await tileOf(page, posts[130]).click();
+  // The tap comes while the grid is still moving.
+  await tileOf(page, posts[130]).evaluate((tile: HTMLElement) => {
+    tile.scrollIntoView({ block: 'center' });
+    requestAnimationFrame(() => tile.click());
+  });
   await expect(text(page, 'No comments yet.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(tileOf(page, posts[130])).toBeInViewport();

@@ -10,11 +10,8 @@ const TOP_MARGIN = 4;
 
 const viewReports = {
   scrollEventThrottle: 50,
-  onScroll: ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-    // A grid that another screen has just hidden may report no size and no offset.
-    if (layoutMeasurement.height === 0) return;
-    useFeedView.setState({ atTop: contentOffset.y <= TOP_MARGIN });
-  },
+  onScroll: ({ nativeEvent }) =>
+    useFeedView.setState({ atTop: nativeEvent.contentOffset.y <= TOP_MARGIN }),
   onViewableItemsChanged: ({ viewableItems: [first] }) => {
     if (first?.index == null) return;
     useFeedView.setState({ pageInView: pageOfTile(cachedFeed()?.pages ?? [], first.index) });
