@@ -5,10 +5,8 @@ import { AwsClient } from 'aws4fetch';
 import { freePorts, LOOPBACK, startDaemon } from './daemon';
 
 const KEYS = { accessKeyId: 'scratch', secretAccessKey: 'scratch-secret' };
-const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(part => [
-  `-${part}.port`,
-  `-${part}.port.grpc`,
-]);
+const PARTS = ['s3', 'master', 'volume', 'filer'];
+const PORT_FLAGS = PARTS.flatMap(part => [`-${part}.port`, `-${part}.port.grpc`]);
 
 export interface ScratchS3 {
   endpoint: string;
@@ -19,12 +17,17 @@ export interface ScratchS3 {
 /** Starts a throwaway SeaweedFS, from `weed` on PATH, on free loopback ports. */
 export async function startScratchSeaweed(): Promise<{ s3: ScratchS3; stop(): Promise<void> }> {
   const folder = mkdtempSync(path.join(tmpdir(), 'kochi-seaweed-'));
-  const remove = (): void => rmSync(folder, { recursive: true, force: true });
   const credentials = [{ accessKey: KEYS.accessKeyId, secretKey: KEYS.secretAccessKey }];
   const identities = [{ name: 'scratch', credentials, actions: ['Admin'] }];
   writeFileSync(path.join(folder, 's3.json'), JSON.stringify({ identities }));
   const ports = await freePorts(PORT_FLAGS.length);
   const s3 = { endpoint: `http://${LOOPBACK}:${ports[0]}`, ...KEYS };
+  // It always puts these in /tmp.
+  const sockets = PARTS.map(
+    (part, index) => `/tmp/seaweedfs-${part}-grpc-${ports[2 * index + 1]}.sock`,
+  );
+  const remove = (): void =>
+    [folder, ...sockets].forEach(each => rmSync(each, { recursive: true, force: true }));
 
   const server = await startDaemon({
     program: 'weed',
@@ -47,9 +50,12 @@ export async function startScratchSeaweed(): Promise<{ s3: ScratchS3; stop(): Pr
     ],
     options: { cwd: folder },
     stopSignal: 'SIGKILL',
+    // For its first 15 seconds it makes room for one bucket only, and keeps the others waiting.
     async probe() {
-      await callS3(s3, 'PUT', 'probe').catch(() => callS3(s3, 'HEAD', 'probe'));
-      await callS3(s3, 'PUT', 'probe/file', 'x'.repeat(10_000));
+      for (const bucket of ['first', 'second']) {
+        await callS3(s3, 'HEAD', bucket).catch(() => callS3(s3, 'PUT', bucket));
+        await callS3(s3, 'PUT', `${bucket}/probe`, 'x'.repeat(10_000));
+      }
     },
   }).catch((cause: unknown) => {
     remove();

@@ -20,7 +20,11 @@ try {
   else if (['help', '--help', '-h'].includes(name)) console.log(USAGE);
   else throw new OperatorError(USAGE);
 } catch (error) {
-  const isExpected = error instanceof OperatorError || isOutage(error);
-  console.error(isExpected && error instanceof Error ? error.message : error);
+  console.error(error instanceof Error && speaksForItself(error) ? error.message : error);
   process.exit(1);
+}
+
+/** The operator can put these right, and a stack trace would only hide them. */
+function speaksForItself(error: Error): boolean {
+  return error instanceof OperatorError || isOutage(error) || 'syscall' in error;
 }

@@ -9,6 +9,7 @@ import { configuredStore } from '../src/storage/openStore';
 import {
   contentsOf,
   emptyData,
+  failure,
   kochi,
   ok,
   outcome,
@@ -104,6 +105,15 @@ test('a backup that is incomplete, damaged or absent is not restored', async () 
   rmSync(sqliteFile(folder));
   await attempt().toThrow('There is no database');
   expect(existsSync(sqliteFile(fresh.DATA_DIR))).toBe(false);
+});
+
+test('a folder that is blank or cannot be made is refused in a line or two', async () => {
+  const { env } = (await setUp()).server;
+  const backUpTo = folder => kochi(['admin', 'backup', folder], env).ended;
+  expect(await Promise.all(['', path.join(sqliteFile(env.DATA_DIR), 'x')].map(backUpTo))).toEqual([
+    failure('backup FOLDER'),
+    { code: 1, output: expect.stringMatching(/^ENOTDIR: .*\n$/) },
+  ]);
 });
 
 test('settings that name no embedded server make no backup', async () => {

@@ -63,7 +63,8 @@ async function copyDatabase<Result>(
 ): Promise<Result> {
   const file = sqliteFile(folder);
   refuseToOverwrite(file);
-  const draft = `${file}.part`;
+  // Two runs that overlap must not write into one draft.
+  const draft = `${file}.${process.pid}.part`;
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await writeFile(draft, '', { mode: 0o600 });
   try {

@@ -15,6 +15,7 @@ const USAGE = [
 export async function admin(settings: Settings, [name = 'help', ...args]: string[]): Promise<void> {
   if (['help', '--help', '-h'].includes(name)) return console.log(USAGE);
   const task = tasks.get(name);
-  if (task?.takes.length !== args.length) throw new OperatorError(USAGE);
+  // An unset shell variable gives a blank folder, which would mean the current one.
+  if (task?.takes.length !== args.length || args.includes('')) throw new OperatorError(USAGE);
   console.log(await task.run(settings, ...args));
 }
