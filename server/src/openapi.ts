@@ -26,7 +26,7 @@ const ERROR_REPLY = {
 
 /** The OpenAPI document, made from the routes' own schemas. */
 export async function describeApi(services: Services): Promise<object> {
-  const api = await createApi(services.settings, process.stderr);
+  const api = createApi(services.settings, process.stderr);
   api.addSchema({ ...z.toJSONSchema(errorReply), $id: 'Error' });
   await api.register(swagger, {
     openapi: {

@@ -2,6 +2,7 @@ import path from 'node:path';
 import serveStatic from '@fastify/static';
 import { PUBLIC } from './http/access';
 import type { Api } from './http/api';
+import { protectPages } from './http/headers';
 
 export interface Preview {
   /** The built browser preview. */
@@ -24,6 +25,7 @@ const helmet = {
 
 /** Serves the app's screens to a browser. Only `npm start` does this. */
 export async function previewRoutes(api: Api, { folder, gateFile }: Preview): Promise<void> {
+  await protectPages(api);
   await api.register(serveStatic, { root: folder, serve: false });
   const options = { config: PUBLIC, schema: { hide: true } };
 

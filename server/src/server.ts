@@ -58,7 +58,7 @@ export interface Server {
 
 export async function createServer({ logStream, ...parts }: ServerParts): Promise<Server> {
   const { settings } = parts;
-  const api = await createApi(settings, logStream);
+  const api = createApi(settings, logStream);
   const bus = createEventBus();
   const database = await openDatabase(settings, bus.publish);
   // Close hooks run last to first, so the database outlives all that uses it.

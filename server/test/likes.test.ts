@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { listen, ok, startServer } from './support';
+import { isMissingParent } from '../src/db/engine';
+import { inSharedWrites } from '../src/likes/sharedWrites';
+import { listen, ok, reportedBy, startScene, startServer } from './support';
 
 test('a like counts once, and taking it back restores the count', async () => {
   const [author, fan] = await (await startServer()).crowd(2);
@@ -36,4 +39,58 @@ test('simultaneous taps by many people leave an exact count', async () => {
 
   const likes = await server.db.selectFrom('likes').selectAll().execute();
   expect(ok(await fans[0].get(`/posts/${post.id}`)).like_count).toBe(likes.length);
+});
+
+test('likes that share a write each get their own answer', async () => {
+  const { server, author, viewer, reporters, post } = await startScene();
+  const [blocked, blocker, fan] = reporters;
+  const [other, hidden] = [await viewer.share(), await viewer.share()];
+  await reportedBy(reporters, hidden);
+  ok(await author.put(`/me/blocks/${blocked.id}`));
+  ok(await blocker.put(`/me/blocks/${author.id}`));
+  const listener = await listen(viewer);
+  const like = inSharedWrites(server.services.database, true);
+
+  const taps = [
+    [viewer, post],
+    [viewer, post],
+    [fan, post],
+    [blocked, post],
+    [blocker, post],
+    [blocked, other],
+    [fan, hidden],
+    [fan, { id: randomUUID() }],
+  ].map(([user, { id }]) => like({ user_id: user.id, post_id: id }));
+  const answers = taps.map(tap => tap.then(reply => reply.like_count).catch(error => error.code));
+
+  expect(await Promise.all(answers)).toEqual([
+    2,
+    2,
+    2,
+    'interaction_refused',
+    'not_found',
+    1,
+    'not_found',
+    'not_found',
+  ]);
+  expect(await server.db.selectFrom('likes').selectAll().execute()).toHaveLength(3);
+  const counts = (await listener.events()).map(event => [event.post_id, event.like_count]);
+  expect(counts.sort()).toEqual(
+    [
+      [post.id, 2],
+      [other.id, 1],
+    ].sort(),
+  );
+});
+
+test('a like by an account that has just gone fails alone', async () => {
+  const { server, viewer, post } = await startScene();
+  const like = inSharedWrites(server.services.database, true);
+
+  const [failure, reply] = await Promise.all([
+    like({ user_id: randomUUID(), post_id: post.id }).catch(error => error),
+    like({ user_id: viewer.id, post_id: post.id }),
+  ]);
+  expect(isMissingParent(failure)).toBe(true);
+  expect(reply).toMatchObject({ liked: true, like_count: 1 });
 });

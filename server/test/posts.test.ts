@@ -37,6 +37,16 @@ describe('posting', () => {
     expect(stored).toEqual(KOCHI_CITY);
   });
 
+  test.each(['"a\\b"\n</script> {image} $1 🐟', '{"a":[1]}', 'null', '12'])(
+    'the caption %j stays text in the feed',
+    async caption => {
+      const author = await (await startServer()).signUp();
+      const post = await author.share({ caption });
+      expect(post.caption).toBe(caption);
+      expect(await author.list('/posts')).toEqual([post]);
+    },
+  );
+
   test('image addresses are absolute when PUBLIC_URL is set', async () => {
     const server = await startServer({ PUBLIC_URL: 'https://kochi.example.com/api/' });
     const post = await (await server.signUp()).share();

@@ -119,3 +119,25 @@ test('no reply, event or log line has a position, a secret or another’s addres
   const secrets = ['33.559', '133.531', author.profile.email, author.token, viewer.token, PASSWORD];
   for (const secret of secrets) expect(told).not.toContain(secret);
 });
+
+test('simultaneous requests are each taken as their own sender’s', async () => {
+  const [leaver, ...users] = await (await startServer()).crowd(6);
+  ok(await leaver.post('/auth/logout'));
+  const callers = [...users, leaver, ...users];
+  const replies = await Promise.all(callers.map(user => user.get('/me')));
+  expect(replies.map(({ body }) => body.id ?? body.error.code)).toEqual(
+    callers.map(user => (user === leaver ? 'unauthenticated' : user.id)),
+  );
+});
+
+test('no reply can be sniffed, and no page can be framed', async () => {
+  const { nobody } = await startServer();
+  const pages = ['/legal/terms', '/legal/delete-account'];
+  for (const path of ['/health', '/posts', '/nowhere', ...pages]) {
+    const { headers } = await nobody.get(path);
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+    if (pages.includes(path)) {
+      expect(headers.get('content-security-policy')).toContain("frame-ancestors 'self'");
+    }
+  }
+});

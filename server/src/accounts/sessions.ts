@@ -1,6 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { Profile, Session } from '@kochi/domain';
+import { gathered } from '../batches';
 import type { Database, Tx } from '../db/database';
+import { jsonTable } from '../db/json';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { DAY, fromNow, now } from '../time';
 import { type Account, profileOf } from './queries';
@@ -17,7 +20,7 @@ export interface Caller extends Pick<Profile, 'id' | 'role' | 'suspended'> {
 
 /** Tokens are random and long, so a fast hash is enough to make a stolen table useless. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 export async function startSession(tx: Tx, account: Account): Promise<Session> {
@@ -33,20 +36,35 @@ export async function startSession(tx: Tx, account: Account): Promise<Session> {
   return { token, profile: profileOf(account) };
 }
 
-export async function findCaller(db: Db, tokenHash: string): Promise<Caller | undefined> {
-  const row = await db
-    .selectFrom('sessions')
-    .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
-    .select(['id', 'role', 'suspended_at', 'expires_at'])
-    .where('token_hash', '=', tokenHash)
-    .executeTakeFirst();
-  if (!row || row.expires_at <= now()) return undefined;
-  const suspended = row.suspended_at !== null;
-  return { id: row.id, role: row.role, suspended, tokenHash, expiresAt: row.expires_at };
+export type FindCaller = (tokenHash: string) => Promise<Caller | undefined>;
+
+/** Nothing is remembered between look-ups, but those that arrive together share one query. */
+export function callerFinder(db: Db): FindCaller {
+  const findWithOthers = gathered(async (hashes: string[]) => {
+    const given = JSON.stringify([...new Set(hashes)].map(token_hash => ({ token_hash })));
+    const rows = await selectSessions(db, given, now());
+    return new Map(rows.map(row => [row.token_hash, row]));
+  });
+
+  return async tokenHash => {
+    const row = (await findWithOthers(tokenHash)).get(tokenHash);
+    if (!row) return undefined;
+    const suspended = row.suspended_at !== null;
+    return { id: row.id, role: row.role, suspended, tokenHash, expiresAt: row.expires_at };
+  };
 }
 
+const selectSessions = prepared((db, given: string, time: string) =>
+  db
+    .selectFrom(jsonTable(db, given, { token_hash: 'text' }).as('given'))
+    .innerJoin('sessions', 'sessions.token_hash', 'given.token_hash')
+    .innerJoin('profiles', 'profiles.id', 'sessions.user_id')
+    .select(['sessions.token_hash', 'id', 'role', 'suspended_at', 'expires_at'])
+    .where('expires_at', '>', time),
+);
+
 export async function renewSession(database: Database, caller: Caller): Promise<void> {
-  if (caller.expiresAt > fromNow(IDLE_LIFETIME - RENEWAL_STEP)) return;
+  if (Date.parse(caller.expiresAt) > Date.now() + IDLE_LIFETIME - RENEWAL_STEP) return;
   await database.write(tx =>
     tx.db
       .updateTable('sessions')

@@ -1,9 +1,12 @@
-import type { BlockedUser, Page, PageQuery } from '@kochi/domain';
+import type { BlockedUser, ErrorCode, Page, PageQuery } from '@kochi/domain';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Tx } from '../db/database';
 import type { Db } from '../db/schema';
 import { seqCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { now } from '../time';
+
+type UserId = string | Expression<string>;
 
 export async function listBlocks(
   db: Db,
@@ -46,14 +49,17 @@ export async function unblock(tx: Tx, blockerId: string, blockedId: string): Pro
     .execute();
 }
 
-/** Refuses a like or comment where either of the user and the post's author blocks the other. */
+/** Why a like or comment is refused, where either of the user and the post's author blocks the other. */
+export function refusalByBlock(user: UserId, author: UserId): RawBuilder<ErrorCode | null> {
+  const blocks = (blocker: UserId, blocked: UserId): RawBuilder<SqlBool> =>
+    sql`exists (select 1 from blocks where blocker_id = ${blocker} and blocked_id = ${blocked})`;
+  return sql`case when ${blocks(user, author)} then 'not_found'
+    when ${blocks(author, user)} then 'interaction_refused' end`;
+}
+
 export async function refuseIfBlocked(tx: Tx, userId: string, authorId: string): Promise<void> {
-  const found = await tx.db
-    .selectFrom('blocks')
-    .select('blocker_id')
-    .where('blocker_id', 'in', [userId, authorId])
-    .where('blocked_id', 'in', [userId, authorId])
-    .execute();
-  if (found.some(row => row.blocker_id === userId)) throw new Refusal('not_found');
-  if (found.length > 0) throw new Refusal('interaction_refused');
+  const { refusal } = await tx.db
+    .selectNoFrom(refusalByBlock(userId, authorId).as('refusal'))
+    .executeTakeFirstOrThrow();
+  if (refusal) throw new Refusal(refusal);
 }

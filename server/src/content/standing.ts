@@ -23,6 +23,12 @@ export function visibleIn(table: 'posts' | 'comments'): Expression<SqlBool> {
   );
 }
 
+/** `stateOf`, in SQL. */
+export function stateIn(table: 'posts' | 'comments'): Expression<ContentState> {
+  return sql`case when ${visibleIn(table)} then 'visible'
+    when ${sql.ref(`${table}.status`)} = 'removed' then 'removed' else 'under_review' end`;
+}
+
 /** Rows that everyone sees, less those of people whom the viewer has blocked. */
 export function shownTo(table: 'posts' | 'comments', viewerId: string): Expression<SqlBool> {
   return sql<SqlBool>`(${visibleIn(table)} and ${sql.ref(`${table}.author_id`)} not in

@@ -1,6 +1,13 @@
+import { SqliteAdapter } from 'kysely';
 import type { BusEvent } from '../events';
 import { hasCode } from '../hasCode';
 import type { Db } from './schema';
+
+export type EngineName = 'sqlite' | 'postgres';
+
+export function engineOf(db: Db): EngineName {
+  return db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres';
+}
 
 /** What differs between SQLite and PostgreSQL. Queries do not. */
 export interface Engine {

@@ -1,10 +1,9 @@
 import { Migrator } from 'kysely';
 import { OperatorError } from '../operatorError';
+import type { EngineName } from './engine';
 import { createTables } from './migrations/0001-tables';
 import { createTallies } from './migrations/0002-tallies';
 import type { Db } from './schema';
-
-export type EngineName = 'sqlite' | 'postgres';
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
 

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import { memoize } from '../memoize';
 import { Outage } from '../outage';
 import type { Db, Schema } from './schema';
 
@@ -52,10 +53,6 @@ function columnParsers(): pg.CustomTypesConfig {
 
 /** Names each distinct statement, so that a connection prepares it once. */
 function statementNames(): (text: string) => string {
-  const names = new Map<string, string>();
-  return text => {
-    const name = names.get(text) ?? `kochi_${names.size}`;
-    names.set(text, name);
-    return name;
-  };
+  let count = 0;
+  return memoize(() => `kochi_${count++}`);
 }

@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, type KyselyPlugin, SelectQueryNode, SqliteDialect } from 'kysely';
+import { memoize } from '../memoize';
 import type { Engine } from './engine';
 import { createGroupCommit } from './groupCommit';
 import { migrate } from './migrate';
@@ -54,12 +55,7 @@ export async function openSqlite(file: string): Promise<Engine> {
 
 /** Prepares each distinct statement once. */
 export function queriesOn(connection: Sqlite.Database): Db {
-  const statements = new Map<string, Sqlite.Statement>();
-  const prepare = (sql: string): Sqlite.Statement => {
-    const statement = statements.get(sql) ?? connection.prepare(sql);
-    statements.set(sql, statement);
-    return statement;
-  };
+  const prepare = memoize((sql: string) => connection.prepare(sql));
   return new Kysely<Schema>({
     dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }),
   });

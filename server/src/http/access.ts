@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { type Caller, findCaller, hashToken, renewSession } from '../accounts/sessions';
+import { type Caller, callerFinder, hashToken, renewSession } from '../accounts/sessions';
 import type { Database } from '../db/database';
 import type { Api } from './api';
 import { Refusal } from './refusal';
@@ -25,13 +25,14 @@ export const ADMIN = { access: 'admin' } as const;
 
 /** Checks the session, suspension and role on every call, before its body is read. */
 export function guardRoutes(api: Api, database: Database): void {
+  const findCaller = callerFinder(database.read);
   api.decorateRequest('caller');
   api.addHook('onRequest', async request => {
     const { access = 'active' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
     const token = bearerToken(request);
-    const caller = token && (await findCaller(database.read, hashToken(token)));
+    const caller = token && (await findCaller(hashToken(token)));
     if (!caller) throw new Refusal('unauthenticated');
     if (caller.suspended && access !== 'even_suspended') throw new Refusal('suspended');
     if (access === 'admin' && caller.role !== 'admin') throw new Refusal('forbidden');

@@ -1,5 +1,4 @@
 import type { Writable } from 'node:stream';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyError, LogController } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Settings } from '../settings';
@@ -7,12 +6,14 @@ import { MINUTE, SECOND } from '../time';
 import type { Api } from './api';
 import { answerStalledBodies, drainOnClose } from './connections';
 import { sendError } from './errors';
+import { protectReplies } from './headers';
 import { Refusal } from './refusal';
+import { serialise } from './serialise';
 
 const JSON_BYTES = 64 * 1024;
 
 /** A server with no routes yet: its limits, log, headers, validation and error form. */
-export async function createApi(settings: Settings, logStream: Writable): Promise<Api> {
+export function createApi(settings: Settings, logStream: Writable): Api {
   const api = Fastify({
     logger: { level: settings.LOG_LEVEL, stream: logStream, serializers: { err: describeError } },
     logController: new LogController({ disableRequestLogging: true }),
@@ -28,19 +29,16 @@ export async function createApi(settings: Settings, logStream: Writable): Promis
 
   api.setValidatorCompiler(validatorCompiler);
   // Reply schemas type the handlers and describe the API. Running them would only cost time.
-  api.setSerializerCompiler(() => data => JSON.stringify(data));
+  // Fastify sends bytes as readily as text, though its type names only text.
+  api.setSerializerCompiler(() => serialise as (reply: unknown) => string);
   api.setErrorHandler(sendError);
   api.setNotFoundHandler(() => Promise.reject(new Refusal('not_found')));
   api.removeContentTypeParser('text/plain');
   ignoreTypeOfEmptyBodies(api);
+  protectReplies(api);
   answerStalledBodies(api);
   drainOnClose(api);
   if (settings.LOG_LEVEL === 'debug') logRequests(api);
-
-  // TLS is the proxy's job: upgrading requests here would break a server on plain loopback.
-  await api.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   return api;
 }
 

@@ -14,6 +14,7 @@ import { logIn } from '../accounts/logIn';
 import { PUBLIC } from '../http/access';
 import type { Api } from '../http/api';
 import { refusalToSend } from '../http/errors';
+import { protectPages } from '../http/headers';
 import type { Services } from '../services';
 import { html } from './html';
 import { pageLanguage, sendPage } from './layout';
@@ -38,6 +39,7 @@ const typedValues = z
 /** Lets someone who no longer has the app delete their account, with no script in the page. */
 export async function deletionFormRoutes(api: Api, services: Services): Promise<void> {
   const { database, files, limits } = services;
+  await protectPages(api);
   await api.register(formBody);
   api.setErrorHandler((error: FastifyError, request, reply) => {
     const { code } = refusalToSend(error, request);

@@ -9,11 +9,13 @@ import {
 import { z } from 'zod';
 import { PUBLIC } from '../http/access';
 import type { Api } from '../http/api';
+import { protectPages } from '../http/headers';
 import type { Services } from '../services';
 import { type Html, html } from './html';
 import { pageLanguage, sendPage } from './layout';
 
-export function legalRoutes(api: Api, { settings }: Services): void {
+export async function legalRoutes(api: Api, { settings }: Services): Promise<void> {
+  await protectPages(api);
   const runBy = {
     name: settings.OPERATOR_NAME ?? null,
     contact: settings.OPERATOR_CONTACT ?? null,

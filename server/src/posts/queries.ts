@@ -1,9 +1,12 @@
-import type { OwnPostsQuery, Page, PageQuery, Post } from '@kochi/domain';
-import type { InferResult } from 'kysely';
-import { openTo, shownTo, stateOf } from '../content/standing';
+import type { OwnPostsQuery, Page, PageQuery, Person, Post } from '@kochi/domain';
+import { type InferResult, type RawBuilder, sql } from 'kysely';
+import { openTo, shownTo, stateIn } from '../content/standing';
+import { jsonObject, jsonWords } from '../db/json';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
-import { seqCursor, toPage } from '../http/paging';
-import type { ImageLinks } from '../media/links';
+import { seqCursor, toPage, writtenPage } from '../http/paging';
+import type { ImageAddresses, ImageLinks } from '../media/links';
+import { memoize } from '../memoize';
 
 /** Who is looking at posts, and what is needed to show them. */
 export interface View {
@@ -14,84 +17,99 @@ export interface View {
 
 type PostQuery = ReturnType<typeof selectPosts>;
 
-export async function findPost(view: View, id: string): Promise<Post | undefined> {
-  const row = await selectPosts(view)
+/** Marks the place of an image's id in an address. */
+const ANY_IMAGE = '{image}';
+
+export async function findPost(
+  { db, links, viewerId }: View,
+  id: string,
+): Promise<Post | undefined> {
+  const row = await selectPosts(db, viewerId, links.plain(ANY_IMAGE))
     .where('posts.id', '=', id)
-    .where(openTo('posts', view.viewerId))
+    .where(openTo('posts', viewerId))
     .executeTakeFirst();
-  return row && present(row, view.links);
+  return row && present(row, links);
 }
 
-export function listFeed(view: View, page: PageQuery): Promise<Page<Post>> {
-  return newestFirst(view, selectPosts(view).where(shownTo('posts', view.viewerId)), page);
-}
-
-export function listOwnPosts(view: View, { state, ...page }: OwnPostsQuery): Promise<Page<Post>> {
-  const own = selectPosts(view).where('author_id', '=', view.viewerId);
-  return newestFirst(view, state ? own.where('status', '=', state) : own, page);
-}
-
-async function newestFirst(view: View, posts: PostQuery, page: PageQuery): Promise<Page<Post>> {
-  const rows = await posts
-    .where('seq', '<', seqCursor(page.cursor, 'newest'))
-    .orderBy('seq', 'desc')
-    .limit(page.limit + 1)
+export async function listOwnPosts(
+  { db, links, viewerId }: View,
+  { state, cursor, limit }: OwnPostsQuery,
+): Promise<Page<Post>> {
+  const own = selectPosts(db, viewerId, links.plain(ANY_IMAGE)).where('author_id', '=', viewerId);
+  const posts = state ? own.where('status', '=', state) : own;
+  const rows = await newestBefore(posts, seqCursor(cursor, 'newest'))
+    .limit(limit + 1)
     .execute();
-  return toPage(rows, page.limit, row => present(row, view.links));
+  return toPage(rows, limit, row => present(row, links));
 }
 
-/** The coordinates are never read back. */
-function selectPosts({ db, viewerId }: View) {
+/** The database writes the whole page. Making objects of its rows would take most of the time. */
+export async function listFeed(
+  { db, links, viewerId }: View,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Post>> {
+  const { image_url, thumbnail_url } = links.plain(ANY_IMAGE);
+  const before = seqCursor(cursor, 'newest');
+  const [page] = await feedQuery(limit)(db, viewerId, before, image_url, thumbnail_url);
+  return writtenPage(page?.items ?? '', page?.has_more ? [page.last_seq] : undefined);
+}
+
+/** One query for each page size, since either engine plans anew whenever a limit is a parameter. */
+const feedQuery = memoize((limit: number) =>
+  prepared((db, viewerId: string, before: number, image_url: string, thumbnail_url: string) => {
+    const shown = shownTo('posts', viewerId);
+    const posts = selectPosts(db, viewerId, { image_url, thumbnail_url }).where(shown);
+    const items = sql`string_agg(json, ',' order by seq desc)`;
+    const page = db
+      .selectFrom(newestBefore(posts, before).limit(sql.lit(limit)).as('post'))
+      .select(eb => [jsonWords(db).verbatim(items).as('items'), eb.fn.min('seq').as('last_seq')]);
+    const next = sql<number | null>`(select seq from posts where ${shown} and seq < last_seq
+      order by seq desc limit 1)`;
+    return db.selectFrom(page.as('page')).selectAll().select(next.as('has_more'));
+  }),
+);
+
+function newestBefore(posts: PostQuery, seq: number): PostQuery {
+  return posts.where('seq', '<', seq).orderBy('seq', 'desc');
+}
+
+/** Each post as the API gives it, in JSON. The coordinates are never read back. */
+function selectPosts(db: Db, viewerId: string, patterns: ImageAddresses) {
+  const { boolean, time } = jsonWords(db);
+  const address = (pattern: string): RawBuilder<string> =>
+    sql`replace(${pattern}, ${sql.lit(ANY_IMAGE)}, image_public_id)`;
+  const post = jsonObject<Post>(db, {
+    id: 'posts.id',
+    author: jsonObject<Person>(db, { id: 'author_id', account_name: 'account_name' }),
+    image_url: address(patterns.image_url),
+    thumbnail_url: address(patterns.thumbnail_url),
+    width: 'width',
+    height: 'height',
+    caption: 'caption',
+    place_name: 'place_name',
+    taken_at: time('taken_at'),
+    created_at: time('posts.created_at'),
+    like_count: 'like_count',
+    comment_count: 'comment_count',
+    revision: 'revision',
+    liked: boolean(sql`likes.user_id is not null`),
+    state: stateIn('posts'),
+    removal_reason: 'removal_reason',
+  });
   return db
     .selectFrom('posts')
     .innerJoin('profiles', 'profiles.id', 'posts.author_id')
     .leftJoin('likes', join =>
       join.onRef('likes.post_id', '=', 'posts.id').on('likes.user_id', '=', viewerId),
     )
-    .select([
-      'seq',
-      'posts.id',
-      'author_id',
-      'account_name',
-      'image_public_id',
-      'width',
-      'height',
-      'caption',
-      'place_name',
-      'taken_at',
-      'posts.created_at',
-      'like_count',
-      'comment_count',
-      'revision',
-      'status',
-      'open_reports',
-      'removal_reason',
-      'likes.user_id as liked_by',
-    ]);
+    .select(eb => ['seq', 'image_public_id', eb.cast<string>(post, 'text').as('json')]);
 }
 
-function present(row: InferResult<PostQuery>[number], links: ImageLinks): Post {
-  const state = stateOf(row);
-  const { image_url, thumbnail_url } =
-    state === 'under_review'
-      ? links.signed(row.image_public_id, state)
-      : links.plain(row.image_public_id);
-  return {
-    id: row.id,
-    author: { id: row.author_id, account_name: row.account_name },
-    image_url,
-    thumbnail_url,
-    width: row.width,
-    height: row.height,
-    caption: row.caption,
-    place_name: row.place_name,
-    taken_at: row.taken_at,
-    created_at: row.created_at,
-    like_count: row.like_count,
-    comment_count: row.comment_count,
-    revision: row.revision,
-    liked: row.liked_by !== null,
-    state,
-    removal_reason: row.removal_reason,
-  };
+function present(
+  { json, image_public_id }: InferResult<PostQuery>[number],
+  links: ImageLinks,
+): Post {
+  const post = JSON.parse(json) as Post;
+  if (post.state !== 'under_review') return post;
+  return { ...post, ...links.signed(image_public_id, post.state) };
 }

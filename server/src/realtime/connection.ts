@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerMessage } from '@kochi/domain';
 import { SECOND } from '../time';
@@ -5,13 +6,28 @@ import { SECOND } from '../time';
 export const HEARTBEAT = 30 * SECOND;
 /** What may wait for a client that is not reading. Past it the client is dropped, and catches up. */
 const BACKLOG_BYTES = 256 * 1024;
+const AS_TEXT = { binary: false };
+
+export interface Connection {
+  socket: WebSocket;
+  /** The TCP connection underneath. */
+  transport: Socket;
+}
 
 export function encode(message: ServerMessage): Buffer {
   return Buffer.from(JSON.stringify(message));
 }
 
 export function send(socket: WebSocket, encoded: Buffer): void {
-  socket.send(encoded, { binary: false });
+  socket.send(encoded, AS_TEXT);
+  dropIfBehind(socket);
+}
+
+/** In one write to the network, which is most of the cost of sending. */
+export function sendTogether({ socket, transport }: Connection, messages: Buffer[]): void {
+  transport.cork();
+  for (const encoded of messages) socket.send(encoded, AS_TEXT);
+  transport.uncork();
   dropIfBehind(socket);
 }
 

@@ -1,33 +1,33 @@
-import type { WebSocket } from '@fastify/websocket';
 import { type LiveEvent, SOCKET_CLOSE } from '@kochi/domain';
 import type { FastifyBaseLogger } from 'fastify';
-import { type Caller, findCaller } from '../accounts/sessions';
+import { type Caller, callerFinder } from '../accounts/sessions';
+import { gathered } from '../batches';
 import type { Services } from '../services';
-import { encode, send } from './connection';
+import { type Connection, encode, send, sendTogether } from './connection';
 
 const TRY_AGAIN_LATER = 1013;
 const SOCKETS_PER_ACCOUNT = 20;
 const READY = encode({ type: 'ready' });
 
-interface Member {
-  socket: WebSocket;
+interface Member extends Connection {
   tokenHash: string;
   ready: boolean;
 }
 
 export interface Hub {
   /** Sends the socket `ready` and then every event, for as long as its session holds. */
-  join(socket: WebSocket, tokenHash: string): Promise<void>;
+  join(connection: Connection, tokenHash: string): Promise<void>;
 }
 
 export function createHub({ bus, database, settings }: Services, log: FastifyBaseLogger): Hub {
+  const findCaller = callerFinder(database.read);
   const byUser = new Map<string, Set<Member>>();
   const maxSockets = settings.RATE_LIMITS === 'on' ? SOCKETS_PER_ACCOUNT : Infinity;
 
   /** Closes the socket unless its session is in good standing. */
   async function check({ socket, tokenHash }: Member): Promise<Caller | undefined> {
     try {
-      const caller = await findCaller(database.read, tokenHash);
+      const caller = await findCaller(tokenHash);
       if (caller && !caller.suspended) return caller;
       socket.close(caller ? SOCKET_CLOSE.suspended : SOCKET_CLOSE.unauthenticated);
     } catch (err) {
@@ -48,14 +48,13 @@ export function createHub({ bus, database, settings }: Services, log: FastifyBas
     if (members.size > maxSockets) oldest?.socket.terminate();
   }
 
-  function broadcast(events: LiveEvent[]): void {
+  const broadcast = gathered(async (events: LiveEvent[]) => {
+    if (byUser.size === 0) return;
     const messages = events.map(encode);
     for (const members of byUser.values()) {
-      for (const { socket, ready } of members) {
-        if (ready) messages.forEach(message => send(socket, message));
-      }
+      for (const member of members) if (member.ready) sendTogether(member, messages);
     }
-  }
+  });
 
   /** Each client reconnects, which checks its session anew, and refetches what it shows. */
   function dismissAll(): void {
@@ -65,18 +64,16 @@ export function createHub({ bus, database, settings }: Services, log: FastifyBas
   }
 
   bus.subscribe(events => {
-    const live: LiveEvent[] = [];
     for (const event of events) {
       if (event.type === 'access.changed') byUser.get(event.user_id)?.forEach(check);
       else if (event.type === 'gap') dismissAll();
-      else live.push(event);
+      else void broadcast(event);
     }
-    if (live.length > 0) broadcast(live);
   });
 
   return {
-    async join(socket, tokenHash) {
-      const member = { socket, tokenHash, ready: false };
+    async join({ socket, transport }, tokenHash) {
+      const member = { socket, transport, tokenHash, ready: false };
       const caller = await check(member);
       if (!caller || socket.readyState !== socket.OPEN) return;
       enrol(caller.id, member);

@@ -1,4 +1,4 @@
-import websocket, { type WebSocket } from '@fastify/websocket';
+import websocket from '@fastify/websocket';
 import { SOCKET_CLOSE, socketAuth } from '@kochi/domain';
 import { z } from 'zod';
 import { hashToken } from '../accounts/sessions';
@@ -6,7 +6,7 @@ import { PUBLIC } from '../http/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { SECOND } from '../time';
-import { encode, send, watchHealth } from './connection';
+import { type Connection, encode, send, watchHealth } from './connection';
 import { createHub, type Hub } from './hub';
 
 export const AUTH_DEADLINE = 15 * SECOND;
@@ -27,11 +27,12 @@ export async function realtimeRoutes(api: Api, services: Services): Promise<void
   api.get(
     '/ws',
     { config: PUBLIC, websocket: true, onRequest: services.limits.count('socket') },
-    socket => greet(socket, hub),
+    (socket, request) => greet({ socket, transport: request.socket }, hub),
   );
 }
 
-function greet(socket: WebSocket, hub: Hub): void {
+function greet(connection: Connection, hub: Hub): void {
+  const { socket } = connection;
   watchHealth(socket);
   // Not `unauthenticated`: on a weak signal the token may be good, and only late.
   const deadline = setTimeout(() => socket.close(POLICY_VIOLATION), AUTH_DEADLINE);
@@ -41,7 +42,7 @@ function greet(socket: WebSocket, hub: Hub): void {
     clearTimeout(deadline);
     const auth = read(socketAuth, first);
     if (!auth) return socket.close(SOCKET_CLOSE.unauthenticated);
-    void hub.join(socket, hashToken(auth.token));
+    void hub.join(connection, hashToken(auth.token));
     socket.on('message', data => read(ping, data) && send(socket, PONG));
   });
 }

@@ -7,6 +7,7 @@ import type { ZodType } from 'zod';
 import { smtpMailer } from '../../src/accounts/mail';
 import { setRole } from '../../src/admin/accounts';
 import type { Api } from '../../src/http/api';
+import { serialise } from '../../src/http/serialise';
 import { createServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
 import { sweep } from '../../src/sweep';
@@ -89,7 +90,8 @@ function watchRoutes(api: Api) {
   api.addHook('preSerialization', async (request, reply, payload) => {
     if (reply.statusCode >= 300) return;
     const schemas = request.routeOptions.schema?.response as Record<number, ZodType>;
-    expect(payload).toEqual(schemas[reply.statusCode]!.parse(payload));
+    const sent = JSON.parse(String(serialise(payload)));
+    expect(sent).toEqual(schemas[reply.statusCode]!.parse(sent));
   });
   return routes;
 }

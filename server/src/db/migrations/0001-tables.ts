@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { type Kysely, sql } from 'kysely';
-import type { EngineName } from '../migrate';
+import type { EngineName } from '../engine';
 
 export const WORDS = {
   sqlite: {

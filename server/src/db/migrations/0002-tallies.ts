@@ -1,5 +1,5 @@
 import { type Kysely, sql } from 'kysely';
-import type { EngineName } from '../migrate';
+import type { EngineName } from '../engine';
 import { WORDS } from './0001-tables';
 
 export async function createTallies(db: Kysely<unknown>, engine: EngineName): Promise<void> {
