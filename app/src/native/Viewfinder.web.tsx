@@ -9,7 +9,7 @@ export function Viewfinder({ ref, facing, active, onStatus }: ViewfinderProps): 
   const video = useRef<HTMLVideoElement>(null);
   const sampleScene = useStore(simulator, simulation => simulation.sampleScene);
 
-  useImperativeHandle(ref, () => ({ takePhoto: async () => grab(video.current!, facing) }));
+  useImperativeHandle(ref, () => ({ takePhoto: () => grab(video.current!, facing) }));
 
   useEffect(() => {
     if (!active) return;
@@ -50,7 +50,7 @@ const mirror = (facing: Facing): number => (facing === 'front' ? -1 : 1);
 const stop = (stream: MediaStream): void => stream.getTracks().forEach(track => track.stop());
 
 /** The whole picture, as a phone takes it: the frame does the cropping. */
-function grab(video: HTMLVideoElement, facing: Facing): string {
+async function grab(video: HTMLVideoElement, facing: Facing): Promise<string> {
   const zoom = PRINT.photoSide / Math.min(video.videoWidth, video.videoHeight);
   const width = Math.round(video.videoWidth * zoom);
   const height = Math.round(video.videoHeight * zoom);
@@ -59,5 +59,7 @@ function grab(video: HTMLVideoElement, facing: Facing): string {
   context.imageSmoothingQuality = 'high';
   context.setTransform(mirror(facing), 0, 0, 1, width / 2, 0);
   context.drawImage(video, -width / 2, 0, width, height);
-  return canvas.toDataURL('image/jpeg', 0.95);
+  // Not `toBlob`, which waits for idle time. A short address is far quicker to lay out than data.
+  const jpeg = await fetch(canvas.toDataURL('image/jpeg', 0.95));
+  return URL.createObjectURL(await jpeg.blob());
 }
