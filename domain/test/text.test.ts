@@ -134,7 +134,7 @@ describe('a new post', () => {
 test('a page holds 30 items unless the query asks for 1 to 100', () => {
   expect(pageQuery.parse({}).limit).toBe(30);
   expect(pageQuery.parse({ limit: '100' }).limit).toBe(100);
-  for (const limit of ['0', '101', '2.5', 'many', '']) {
+  for (const limit of ['0', '101', '2.5', 'many']) {
     expect(pageQuery.safeParse({ limit }).success).toBe(false);
   }
 });

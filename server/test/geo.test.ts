@@ -10,7 +10,7 @@ test('names a point in Kochi, and nothing outside it', async () => {
   for (const point of [OSAKA, { lat: -90, lng: 180 }]) {
     expect(Object.values(ok(await reverse(point)))).toEqual(Array(5).fill(null));
   }
-  expect(outcome(await reverse({ lat: 133.5, lng: 33.5 }))).toBe('400 invalid_request lat');
+  expect(outcome(await reverse({ lat: 133.5, lng: 33.5 }))).toBe('400 position_invalid lat');
 });
 
 test('gate, geocoder and recheck agree', expectGateGeocoderAndRecheckToAgree);

@@ -47,6 +47,28 @@ describe('posting', () => {
     },
   );
 
+  test('a time is read however a date library writes ISO 8601', async () => {
+    const author = await (await startServer()).signUp();
+    for (const taken_at of [
+      '2025-08-09T15:30Z',
+      '2025-08-10T00:30+09:00',
+      '2025-08-10T00:30:00.000+0900',
+      '2025-08-09 15:30:00.000400+00:00',
+      ' 2025-08-09t15:30:00z',
+    ]) {
+      expect((await author.share({ taken_at })).taken_at).toBe('2025-08-09T15:30:00.000Z');
+    }
+  });
+
+  test('a null id and a blank cursor or limit count as left out', async () => {
+    const author = await (await startServer()).signUp();
+    const post = await author.share({ id: null });
+    const comment = ok(await author.post(`/posts/${post.id}/comments`, { id: null, body: 'Hi' }));
+    expect(ok(await author.get(`/posts/${post.id}/comments?cursor=&limit=`)).items).toEqual([
+      comment,
+    ]);
+  });
+
   test('image addresses are absolute when PUBLIC_URL is set', async () => {
     const server = await startServer({ PUBLIC_URL: 'https://kochi.example.com/api/' });
     const post = await (await server.signUp()).share();
@@ -71,12 +93,14 @@ describe('posting', () => {
     const cases = [
       [OSAKA, '422 outside_kochi'],
       [MATSUYAMA, '422 outside_kochi'],
-      [{ lat: '33.5' }, '400 invalid_request lat'],
-      [{ lng: 1e308 }, '400 invalid_request lng'],
+      [{ lat: '33.5' }, '400 position_invalid lat'],
+      [{ lng: 1e308 }, '400 position_invalid lng'],
       [{ caption: '🐟'.repeat(141) }, '422 caption_too_long caption'],
       [{ place_name: ' ' }, '422 place_name_invalid place_name'],
       [{ place_name: '町'.repeat(25) }, '422 place_name_invalid place_name'],
-      [{ taken_at: 'yesterday' }, '400 invalid_request taken_at'],
+      [{ taken_at: 'yesterday' }, '400 taken_at_format taken_at'],
+      [{ taken_at: '2025-08-09T15:30:00' }, '400 taken_at_format taken_at'],
+      [{ taken_at: '2025-02-30T15:30Z' }, '400 taken_at_format taken_at'],
       [{ taken_at: '0000-01-01T00:00:00+09:00' }, '422 taken_at_invalid taken_at'],
       [{ taken_at: '9999-12-31T23:59:59-09:00' }, '422 taken_at_invalid taken_at'],
       [{ id: 'first' }, '400 invalid_request id'],
@@ -184,7 +208,7 @@ describe('paging', () => {
       expect(outcome(await user.get(`/posts?${query}`))).toBe('400 invalid_request cursor');
     }
     for (const query of ['limit=0', 'limit=101', 'limit=1.5', 'limit=x', 'limit=1&limit=2']) {
-      expect(outcome(await user.get(`/posts?${query}`))).toBe('400 invalid_request limit');
+      expect(outcome(await user.get(`/posts?${query}`))).toBe('400 limit_invalid limit');
     }
   });
 });

@@ -23,7 +23,7 @@ describe('bad input', () => {
     const send = async (text, headers = JSON_TYPE) =>
       outcome(await user.send('POST', '/posts', Buffer.from(text), headers));
 
-    expect(await send('{')).toBe('400 invalid_request');
+    expect(await send('{')).toBe('400 json_invalid');
     expect(await send('null')).toBe('400 invalid_request');
     expect(await send('')).toBe('400 invalid_request');
     expect(await send('{}', { 'content-type': 'text/plain' })).toBe('415 unsupported_type');

@@ -4,7 +4,7 @@ import { cleanText, countCharacters } from '../text';
 import { contentState, id, person, refusal, timestamp } from './common';
 
 export const newCommentBody = z.object({
-  id: id.optional(),
+  id: id.nullish(),
   body: z
     .string(refusal('comment_empty'))
     .overwrite(cleanText)

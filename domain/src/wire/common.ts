@@ -23,7 +23,15 @@ export function optionalText(
 
 export const pageQuery = z.object({
   cursor: z.string().max(200).optional(),
-  limit: z.coerce.number().int().min(1).max(LIMITS.pageMax).default(LIMITS.pageDefault),
+  limit: z.preprocess(
+    text => (text === '' ? undefined : text),
+    z.coerce
+      .number(refusal('limit_invalid'))
+      .int()
+      .min(1)
+      .max(LIMITS.pageMax)
+      .default(LIMITS.pageDefault),
+  ),
 });
 export type PageQuery = z.infer<typeof pageQuery>;
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { refusal } from './common';
 
 export const point = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: z.number(refusal('position_invalid')).min(-90).max(90),
+  lng: z.number(refusal('position_invalid')).min(-180).max(180),
 });
 export type Point = z.infer<typeof point>;
 

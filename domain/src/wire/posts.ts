@@ -21,8 +21,20 @@ export const upload = z.object({
 });
 export type Upload = z.infer<typeof upload>;
 
+/** ISO 8601 as date libraries write it: Java's leave out zero seconds, and strftime the zone's colon. */
+const zonedTime = z
+  .string(refusal('taken_at_format'))
+  .overwrite(time =>
+    time
+      .trim()
+      .toUpperCase()
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+      .replace(/[T ](\d\d:\d\d)(:\d\d)?/, (_, minute, second = ':00') => `T${minute}${second}`),
+  )
+  .check(z.iso.datetime({ offset: true, ...refusal('taken_at_format') }));
+
 export const newPostBody = point.extend({
-  id: id.optional(),
+  id: id.nullish(),
   image_public_id: z.string().min(1).max(100),
   caption: optionalText(LIMITS.caption, 'caption_too_long'),
   place_name: z
@@ -32,7 +44,7 @@ export const newPostBody = point.extend({
       name => name !== '' && countCharacters(name) <= LIMITS.placeName,
       refusal('place_name_invalid'),
     ),
-  taken_at: z.iso.datetime({ offset: true }),
+  taken_at: zonedTime,
 });
 export type NewPostBody = z.infer<typeof newPostBody>;
 

@@ -37,7 +37,8 @@ export function commentRoutes(api: Api, { database, limits }: Services): void {
       },
       preHandler: limits.count('comment'),
     },
-    async ({ body: { id = randomUUID(), body }, caller, params }, reply) => {
+    async ({ body: { id: ownId, body }, caller, params }, reply) => {
+      const id = ownId ?? randomUUID();
       const isNew = await database.write(tx =>
         createComment(tx, { id, post_id: params.id, author_id: caller.id, body }),
       );

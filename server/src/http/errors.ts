@@ -38,6 +38,7 @@ function errorBody({ code, field }: Refusal, language: Language): ErrorReply {
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   if (isOutage(error)) return new Refusal('unavailable');
+  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') return new Refusal('json_invalid');
   const issue = error.validation?.[0];
   if (issue) {
     // An id that is not well formed names nothing.
