@@ -44,6 +44,7 @@ const TABLE = {
 
   'POST /geo/reverse': [active(200), () => ({ body: KOCHI_CITY })],
   'POST /media': [active(201), () => ({ body: formWith(PRINT_JPEG) })],
+  'DELETE /media/:id': [[401, 404, 204, 404, 404], async of => ({ id: (await of.author.draft()).image_public_id })],
   'POST /posts': [[401, 422, 201, 403, 422], async of => ({ body: await of.author.draft() })],
   'GET /posts': [active(200)],
   'GET /posts/:id': [active(200), of => of.post()],

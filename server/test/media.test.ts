@@ -103,6 +103,20 @@ describe('uploading', () => {
   });
 });
 
+test('a deleted upload leaves the disk and cannot be posted, while a posted one stays', async () => {
+  const server = await startServer();
+  const user = await server.signUp();
+  const [posted, withdrawn] = [await user.draft(), await user.draft()];
+  const post = ok(await user.post('/posts', posted));
+
+  expect(outcome(await user.delete(`/media/${posted.image_public_id}`))).toBe('404 not_found');
+  expect(outcome(await user.delete(`/media/${withdrawn.image_public_id}`))).toBe('204');
+
+  expect(server.files()).toHaveLength(2);
+  expect(outcome(await user.get(post.image_url))).toBe('200');
+  expect(outcome(await user.post('/posts', withdrawn))).toBe('422 upload_unknown image_public_id');
+});
+
 describe('sweeping', () => {
   test('an upload that never became a post goes after a day, and can be sent again', async () => {
     const server = await startServer();

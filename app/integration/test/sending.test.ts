@@ -143,6 +143,20 @@ describe('discarding', () => {
     },
   );
 
+  test('after a timeout leaves no post, however late the request arrives', async () => {
+    const { phone, posts } = await setScene();
+    let arrive;
+    phone.once('post', run => cut((arrive = run)));
+    const id = await phone.post();
+    const timer = await phone.resting();
+    await discard(phone.store, id);
+    timer.fire();
+    await phone.reaches(id, undefined);
+
+    await expect(arrive()).rejects.toMatchObject({ code: 'upload_unknown' });
+    expect(await posts()).toEqual([]);
+  });
+
   test('offline after a lost reply takes the post down later, across a relaunch', async () => {
     const { phone, posts } = await setScene();
     phone.once('post', loseReply);

@@ -23,6 +23,7 @@ export function postingApi(token: string): PostingApi {
     upload: (uri, transfer) => uploadPrint(uri, transfer, asOwner),
     createPost: async (body: NewPostBody) =>
       post.parse((await http.post('/posts', body, asOwner)).data),
+    deleteUpload: uploadId => http.delete(`/media/${uploadId}`, asOwner).catch(nullIfGone),
     deletePost: postId => deletePost(postId, asOwner).catch(nullIfGone),
   };
 }

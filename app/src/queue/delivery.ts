@@ -22,7 +22,8 @@ export interface PostingApi {
   reverseGeocode(point: Point): Promise<Address>;
   upload(uri: string, transfer: Transfer): Promise<Upload>;
   createPost(body: NewPostBody): Promise<Post>;
-  /** Also succeeds if there is no such post. */
+  /** These two also succeed if there is nothing to delete. */
+  deleteUpload(uploadId: string): Promise<unknown>;
   deletePost(postId: string): Promise<unknown>;
 }
 
@@ -47,6 +48,12 @@ export async function deliver(photo: Photo, route: Route): Promise<Post> {
   const named = await nameAgain(photo, route).catch(() => photo);
   const uploadId = await uploadPrint(named, route);
   return createPost(await save(named, { uploadId }, route), uploadId, route);
+}
+
+/** Undoes what earlier tries did. The upload goes first, so that one still on its way fails. */
+export async function withdraw({ id, uploadId }: Photo, api: PostingApi): Promise<void> {
+  if (uploadId !== null) await api.deleteUpload(uploadId);
+  await api.deletePost(id);
 }
 
 /** Asks for the name that the geocoder did not give at capture, and prints it. */

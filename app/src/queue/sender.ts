@@ -2,7 +2,7 @@ import type { Post } from '@kochi/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasCode } from '../api/ApiError';
 import { backoffMs } from '../utils/backoff';
-import { deliver, type PostingApi, type Route } from './delivery';
+import { deliver, type PostingApi, type Route, withdraw } from './delivery';
 import { refusalOf, retryAfterMs } from './failures';
 import type { PhotoStore } from './photoStore';
 import type { Photo } from './record';
@@ -139,7 +139,7 @@ export class Sender {
   }
 
   private async takeDown(photo: Photo, account: Account): Promise<void> {
-    await account.api.deletePost(photo.id).catch((error: unknown) => {
+    await withdraw(photo, account.api).catch((error: unknown) => {
       if (refusalOf(error) === null) throw error;
     });
     await this.store.updateIn(['withdrawn'], photo.id, null);

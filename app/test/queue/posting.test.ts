@@ -64,10 +64,11 @@ test('every request carries the owner’s token, whoever is logged in', async ()
   await startUpload();
   api.reverseGeocode({ lat: 33.559, lng: 133.531 });
   api.createPost({});
+  api.deleteUpload('id');
   api.deletePost('id');
   await jest.advanceTimersByTimeAsync(0);
   expect(requests.map(request => request.headers.Authorization)).toEqual(
-    Array(4).fill('Bearer owner'),
+    Array(5).fill('Bearer owner'),
   );
 });
 

@@ -1,5 +1,5 @@
 import type { ContentState } from '@kochi/domain';
-import type { Selectable } from 'kysely';
+import type { Expression, ExpressionBuilder, Selectable, SqlBool } from 'kysely';
 import { inBatches } from '../batches';
 import { stateOf } from '../content/standing';
 import type { Tx } from '../db/database';
@@ -57,25 +57,23 @@ export async function findImageState(db: Db, id: string): Promise<ContentState |
   return standing && stateOf(standing);
 }
 
+export function discardUpload(tx: Tx, id: string, ownerId: string): Promise<string[]> {
+  return discardUploadsWhere(tx, eb => eb.and({ id, owner_id: ownerId }));
+}
+
 export function discardUploadsOf(tx: Tx, ownerId: string): Promise<string[]> {
-  return discardUploadsWhere(tx, 'owner_id', '=', ownerId);
+  return discardUploadsWhere(tx, eb => eb('owner_id', '=', ownerId));
 }
 
 export function discardStaleUploads(tx: Tx): Promise<string[]> {
-  return discardUploadsWhere(tx, 'created_at', '<', fromNow(-UPLOAD_LIFETIME));
+  return discardUploadsWhere(tx, eb => eb('created_at', '<', fromNow(-UPLOAD_LIFETIME)));
 }
 
 async function discardUploadsWhere(
   tx: Tx,
-  column: 'owner_id' | 'created_at',
-  operator: '=' | '<',
-  value: string,
+  condition: (eb: ExpressionBuilder<Schema, 'uploads'>) => Expression<SqlBool>,
 ): Promise<string[]> {
-  const uploads = await tx.db
-    .deleteFrom('uploads')
-    .where(column, operator, value)
-    .returning('id')
-    .execute();
+  const uploads = await tx.db.deleteFrom('uploads').where(condition).returning('id').execute();
   const ids = uploads.map(upload => upload.id);
   await discardImages(tx, ids);
   return ids;

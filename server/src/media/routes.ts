@@ -1,18 +1,20 @@
 import multipart from '@fastify/multipart';
 import { PRINT, upload } from '@kochi/domain';
 import { z } from 'zod';
-import { PUBLIC } from '../http/access';
-import type { Api } from '../http/api';
+import { EVEN_SUSPENDED, PUBLIC } from '../http/access';
+import { type Api, noContent } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { DAY, SECOND } from '../time';
 import { IMAGE_ID } from './files';
 import { encodePrint, VARIANTS } from './prints';
-import { findImageState } from './queries';
+import { discardUpload, findImageState } from './queries';
 import { receiveFile } from './receive';
 
 /** The phone keeps pictures for its offline grid. No shared cache may. */
 const KEEP = `private, max-age=${(7 * DAY) / SECOND}`;
+
+const imageParams = z.object({ id: z.string().regex(IMAGE_ID) });
 
 export async function mediaRoutes(api: Api, services: Services): Promise<void> {
   const { database, files, limits, links } = services;
@@ -39,6 +41,24 @@ export async function mediaRoutes(api: Api, services: Services): Promise<void> {
     },
   );
 
+  api.delete(
+    '/media/:id',
+    {
+      config: EVEN_SUSPENDED,
+      schema: {
+        summary: 'Delete your upload that is not posted, so that no late request can post it',
+        params: imageParams,
+        response: noContent,
+      },
+    },
+    async ({ caller, params }, reply) => {
+      const discarded = await database.write(tx => discardUpload(tx, params.id, caller.id));
+      if (discarded.length === 0) throw new Refusal('not_found');
+      await files.purge(discarded);
+      return reply.code(204).send(null);
+    },
+  );
+
   api.get(
     '/images/:id/:variant.jpg',
     {
@@ -46,7 +66,7 @@ export async function mediaRoutes(api: Api, services: Services): Promise<void> {
       schema: {
         summary: 'An image or its thumbnail, at the address that a post gives',
         produces: ['image/jpeg'],
-        params: z.object({ id: z.string().regex(IMAGE_ID), variant: z.enum(VARIANTS) }),
+        params: imageParams.extend({ variant: z.enum(VARIANTS) }),
         querystring: z.object({ pass: z.string().default('') }),
       },
     },

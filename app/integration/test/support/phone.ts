@@ -13,7 +13,7 @@ import type { PostingApi } from '../../../src/queue/delivery';
 import { PhotoStore } from '../../../src/queue/photoStore';
 import { Sender } from '../../../src/queue/sender';
 
-export const TAKEN_AT = '2026-08-09T15:30:00.000Z';
+const TAKEN_AT = '2026-08-09T15:30:00.000Z';
 export const NETWORK_STEPS = ['geocode', 'upload', 'post', 'delete'];
 
 /** Stands between the engine and one of its edges. `run` does what the engine asked for. */
@@ -194,6 +194,7 @@ export class Phone {
 
   private createApi(user: User): PostingApi {
     const { step } = this;
+    const remove = (path: string) => user.delete(path).then(bodyOf).catch(nullIfGone);
     return {
       reverseGeocode: step('geocode', ({ lat, lng }) =>
         user.post('/geo/reverse', { lat, lng }).then(bodyOf),
@@ -206,7 +207,8 @@ export class Phone {
         return upload;
       }),
       createPost: step('post', body => user.post('/posts', body).then(bodyOf)),
-      deletePost: step('delete', id => user.delete(`/posts/${id}`).then(bodyOf).catch(nullIfGone)),
+      deleteUpload: step('delete', id => remove(`/media/${id}`)),
+      deletePost: step('delete', id => remove(`/posts/${id}`)),
     };
   }
 }
