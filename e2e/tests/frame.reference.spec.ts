@@ -2,9 +2,9 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { button, tiles } from '../support/app';
+import { button, logIn, tiles } from '../support/app';
 import { SAMPLE_SCENE } from '../support/browser';
-import { shoot } from '../support/camera';
+import { shoot, simulate } from '../support/camera';
 import { test } from '../support/ownCamera';
 import { expectPrintOf, MARGIN, previewedPrint, readMargin } from '../support/print';
 
@@ -28,6 +28,25 @@ test('every real photograph makes a print', async ({ phoneSeeing }) => {
       await shoot(page);
       await expectPrintOf(await previewedPrint(page), scene);
       await page.close();
+    });
+  }
+});
+
+test('a shot in each of the eight EXIF orientations prints the same upright square', async ({
+  page,
+  newUser,
+}) => {
+  const stored = (orientation: number) =>
+    path.join(REAL, `../orientation/Landscape_${orientation}.jpg`);
+  await logIn(page, await newUser('visitor'));
+  await simulate(page, 'Use the sample scene');
+  for (let orientation = 1; orientation <= 8; orientation++) {
+    await test.step(`orientation ${orientation}`, async () => {
+      // The fake camera ignores EXIF, so the file takes the sample scene's place.
+      await page.route('**/sample-scene*', route => route.fulfill({ path: stored(orientation) }));
+      await page.reload();
+      await shoot(page);
+      await expectPrintOf(await previewedPrint(page), stored(1));
     });
   }
 });
