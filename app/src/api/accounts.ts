@@ -8,7 +8,7 @@ import type {
   SignUpBody,
 } from '@kochi/domain';
 import { language } from '../i18n';
-import { bearer, http } from './http';
+import { http, withToken } from './http';
 
 export async function signUp(body: SignUpBody): Promise<Session> {
   return (await http.post<Session>('/auth/signup', body)).data;
@@ -20,7 +20,7 @@ export async function logIn(body: LogInBody): Promise<Session> {
 
 /** Names its token, since the phone has already forgotten the session. */
 export async function revokeToken(token: string): Promise<void> {
-  await http.post('/auth/logout', {}, { headers: { Authorization: bearer(token) } });
+  await http.post('/auth/logout', {}, withToken(token));
 }
 
 export async function requestResetCode(body: ResetBody): Promise<void> {

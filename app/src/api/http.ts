@@ -1,4 +1,4 @@
-import axios, { type AxiosError, type AxiosResponse } from 'axios';
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { currentSession, endSession } from '../auth/session';
 import { doubtServer, noteSignOfLife } from '../connectivity/serverCheck';
 import { watchedSend } from '../connectivity/watchedSend';
@@ -9,7 +9,12 @@ import { queryKeys } from './queryKeys';
 
 const TIMEOUT_MS = 15_000;
 
-export const bearer = (token: string): string => `Bearer ${token}`;
+const bearer = (token: string): string => `Bearer ${token}`;
+
+/** Options for a request that goes under this token, whoever is logged in. */
+export const withToken = (token: string): AxiosRequestConfig => ({
+  headers: { Authorization: bearer(token) },
+});
 
 /** Image and page addresses from the API may be relative to it. */
 export const absoluteUrl = (url: string): string => http.getUri({ url });

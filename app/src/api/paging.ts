@@ -1,9 +1,10 @@
 import type { Page } from '@kochi/domain';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { http } from './http';
 
 export type Cursor = string | null;
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
+export type PagedResult<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
 interface PagedQuery<Item> {
   queryFn: (context: { pageParam: Cursor; signal: AbortSignal }) => Promise<Page<Item>>;

@@ -4,7 +4,7 @@ import { jpegForm } from '../native/files';
 import type { PostingApi, Transfer } from '../queue/delivery';
 import { ApiError, nullIfGone } from './ApiError';
 import { reverseGeocode } from './geo';
-import { bearer, http } from './http';
+import { http, withToken } from './http';
 import { deletePost } from './posts';
 
 /** An upload on one bar may take minutes. It is given up only once it stops moving. */
@@ -17,7 +17,7 @@ const REPLY_MS = 120_000;
  * checked, since the phone's copy is deleted on their word.
  */
 export function postingApi(token: string): PostingApi {
-  const asOwner = { headers: { Authorization: bearer(token) } };
+  const asOwner = withToken(token);
   return {
     reverseGeocode: point => reverseGeocode(point, asOwner),
     upload: (uri, transfer) => uploadPrint(uri, transfer, asOwner),

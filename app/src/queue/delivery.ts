@@ -7,6 +7,7 @@ import {
   type Upload,
 } from '@kochi/domain';
 import { hasCode } from '../api/ApiError';
+import type { PrintOrder } from '../print';
 import { isUploadGone, MissingPrint } from './failures';
 import type { NewFiles, PhotoStore } from './photoStore';
 import { fileName, type Photo } from './record';
@@ -30,7 +31,7 @@ export interface PostingApi {
 export interface Route {
   store: PhotoStore;
   api: PostingApi;
-  composePrint(order: { photoUri: string; address: Address; takenAt: string }): Promise<string>;
+  composePrint(order: PrintOrder): Promise<string>;
   transfer: Transfer;
 }
 

@@ -2,7 +2,6 @@ import { currentSession } from '../auth/session';
 import * as actions from './actions';
 import { sender, store } from './appQueue';
 
-export type { Shot } from './actions';
 export type { Photo } from './record';
 export { KeptPrint } from './KeptPrint';
 export { showAdFor } from './owedAds';

@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { postingApi } from '../api/posting';
 import { currentSession, onAccountChange } from '../auth/session';
 import { toast } from '../components/common/toast';
 import { useOffline } from '../connectivity/useOffline';
+import { useInForeground } from '../hooks/useInForeground';
 import { t } from '../i18n';
 import { sweepTemporaryPhotos } from '../native/files';
 import { sender, store } from './appQueue';
@@ -16,7 +16,7 @@ export function useQueue(): void {
   const navigation = useNavigation();
   const onTabs = useIsFocused();
   const online = !useOffline();
-  const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const inForeground = useInForeground();
   const owedAd = useOwnPhotos(photo => photo.stage === 'posted')[0]?.id;
 
   useEffect(() => void sweepTemporaryPhotos(), []);

@@ -1,11 +1,11 @@
 import { SOCKET_CLOSE } from '@kochi/domain';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { absoluteUrl } from '../api/http';
 import { queryKeys } from '../api/queryKeys';
 import { useSession } from '../auth/session';
 import { doubtServer } from '../connectivity/serverCheck';
 import { useOffline } from '../connectivity/useOffline';
+import { useInForeground } from '../hooks/useInForeground';
 import { applyEvent, catchUp } from './applyEvent';
 import { refetchSoon } from './refetchSoon';
 import { stayConnected } from './socket';
@@ -13,14 +13,14 @@ import { stayConnected } from './socket';
 /** Listens to the server's events while the app is in front, online and allowed to. */
 export function useRealtime(): void {
   const token = useSession(({ session }) => (session?.profile.suspended ? null : session?.token));
-  const inFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const inForeground = useInForeground();
   const offline = useOffline();
 
   useEffect(() => {
-    if (!token || !inFront || offline) return undefined;
+    if (!token || !inForeground || offline) return undefined;
     const url = absoluteUrl('/ws').replace(/^http/, 'ws');
     return stayConnected({ url, token, onReady: catchUp, onEvent: applyEvent, onLost: findCause });
-  }, [token, inFront, offline]);
+  }, [token, inForeground, offline]);
 }
 
 function findCause(code?: number): void {

@@ -67,7 +67,7 @@ export interface Theme {
   colors: Colors;
 }
 
-export const themes = {
+const themes = {
   light: { scheme: 'light', colors: light },
   dark: { scheme: 'dark', colors: dark },
 } satisfies Record<string, Theme>;

@@ -1,16 +1,16 @@
 import type { Page } from '@kochi/domain';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, RefreshControl, StyleSheet } from 'react-native';
 import { ApiError } from '../../api/ApiError';
+import type { PagedResult } from '../../api/paging';
 import { tryToReconnect } from '../../connectivity/serverCheck';
 import { useTheme } from '../../styles/theme';
 import { Button } from './Button';
 import { LoadFailure, Loading } from './Placeholder';
 
 export interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'onRefresh'> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  query: PagedResult<Item>;
   /** What a page puts in the list. By default, its items. Keep it stable. */
   itemsOf?: (page: Page<Item>) => Item[];
   /** Shown when the list has loaded and holds nothing. */

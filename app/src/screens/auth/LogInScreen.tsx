@@ -3,18 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { logIn } from '../../api/accounts';
+import { EmailField, PasswordField } from '../../auth/fields';
 import { beginSession } from '../../auth/session';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { FailureBanner } from '../../components/common/FailureBanner';
-import { FormField } from '../../components/common/FormField';
 import { LinkRow } from '../../components/common/LinkRow';
 import { Text } from '../../components/common/Text';
 import { Screen } from '../../components/layout/Screen';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../styles/theme';
-import { EMAIL_INPUT, PASSWORD_INPUT } from './components/inputKinds';
 
 export function LogInScreen({ navigation }: ScreenProps<'LogIn'>): ReactElement {
   const { t } = useTranslation();
@@ -31,19 +30,15 @@ export function LogInScreen({ navigation }: ScreenProps<'LogIn'>): ReactElement 
         <Text color="inkMuted">{t('auth.tagline')}</Text>
       </View>
       <Card>
-        <FormField
-          {...EMAIL_INPUT}
+        <EmailField
           control={form.control}
           name="email"
-          label={t('auth.email')}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormField
-          {...PASSWORD_INPUT}
+        <PasswordField
           control={form.control}
           name="password"
-          label={t('auth.password')}
           enterKeyHint="go"
           onSubmitEditing={form.submit}
         />

@@ -1,17 +1,15 @@
-import { LIMITS, signUpBody } from '@kochi/domain';
+import { signUpBody } from '@kochi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signUp } from '../../api/accounts';
+import { AccountNameField, EmailField, NewPasswordField } from '../../auth/fields';
 import { beginSession } from '../../auth/session';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { FailureBanner } from '../../components/common/FailureBanner';
-import { FormField } from '../../components/common/FormField';
 import { Screen } from '../../components/layout/Screen';
 import { useApiForm } from '../../hooks/useApiForm';
 import { LegalLinks } from '../legal/components/LegalLinks';
-import { AccountNameField } from './components/AccountNameField';
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT } from './components/inputKinds';
 import { TermsBox } from './components/TermsBox';
 
 const BLANK = { account_name: '', email: '', password: '', accepted_terms: false };
@@ -29,21 +27,13 @@ export function SignUpScreen(): ReactElement {
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('email')}
         />
-        <FormField
-          {...EMAIL_INPUT}
+        <EmailField
           control={form.control}
           name="email"
-          label={t('auth.email')}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormField
-          {...NEW_PASSWORD_INPUT}
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.passwordHint', { min: LIMITS.passwordMin })}
-        />
+        <NewPasswordField control={form.control} name="password" label={t('auth.password')} />
         <TermsBox control={form.control} />
         <FailureBanner error={form.failure} />
         <Button label={t('auth.createAccount')} busy={form.submitting} onPress={form.submit} />

@@ -2,6 +2,7 @@ import { renameBody } from '@kochi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rename } from '../../api/accounts';
+import { AccountNameField } from '../../auth/fields';
 import { useProfile } from '../../auth/session';
 import { adoptRenamedProfile } from '../../auth/useProfileSync';
 import { Button } from '../../components/common/Button';
@@ -10,7 +11,6 @@ import { toast } from '../../components/common/toast';
 import { Screen } from '../../components/layout/Screen';
 import { useApiForm } from '../../hooks/useApiForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { AccountNameField } from '../auth/components/AccountNameField';
 
 export function RenameScreen({ navigation }: ScreenProps<'Rename'>): ReactElement {
   const { t } = useTranslation();

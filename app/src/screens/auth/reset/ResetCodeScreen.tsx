@@ -1,11 +1,10 @@
 import { LIMITS, resetConfirmBody } from '@kochi/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ResetCodeField } from '../../../auth/fields';
 import { Button } from '../../../components/common/Button';
-import { FormField } from '../../../components/common/FormField';
 import { useApiForm } from '../../../hooks/useApiForm';
 import type { ScreenProps } from '../../../navigation/routes';
-import { CODE_INPUT } from '../components/inputKinds';
 import { ResetStep } from './ResetStep';
 
 const codeAlone = resetConfirmBody.pick({ code: true });
@@ -23,11 +22,9 @@ export function ResetCodeScreen({ navigation, route }: ScreenProps<'ResetCode'>)
       title={t('auth.resetCodeTitle')}
       help={t(mailed ? 'auth.resetCodeSent' : 'auth.resetCodeHeld', { email })}
     >
-      <FormField
-        {...CODE_INPUT}
+      <ResetCodeField
         control={form.control}
         name="code"
-        label={t('auth.code')}
         hint={t('auth.codeHint', { digits: LIMITS.resetCodeDigits })}
         onSubmitEditing={form.submit}
       />

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestResetCode } from '../../../api/accounts';
 import { hasCode } from '../../../api/ApiError';
+import { EmailField } from '../../../auth/fields';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { FailureBanner } from '../../../components/common/FailureBanner';
-import { FormField } from '../../../components/common/FormField';
 import { useApiForm } from '../../../hooks/useApiForm';
 import type { ScreenProps } from '../../../navigation/routes';
 import { OperatorDetails } from '../../legal/components/OperatorDetails';
-import { EMAIL_INPUT } from '../components/inputKinds';
 import { ResetStep } from './ResetStep';
 
 export function ResetEmailScreen({ navigation, route }: ScreenProps<'ResetEmail'>): ReactElement {
@@ -25,11 +24,9 @@ export function ResetEmailScreen({ navigation, route }: ScreenProps<'ResetEmail'
 
   return (
     <ResetStep step={1} title={t('auth.resetEmailTitle')} help={t('auth.resetEmailHelp')}>
-      <FormField
-        {...EMAIL_INPUT}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />

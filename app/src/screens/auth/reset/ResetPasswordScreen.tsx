@@ -1,15 +1,14 @@
-import { LIMITS, resetConfirmBody } from '@kochi/domain';
+import { resetConfirmBody } from '@kochi/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resetPassword } from '../../../api/accounts';
 import { hasCode } from '../../../api/ApiError';
+import { NewPasswordField, ResetCodeField } from '../../../auth/fields';
 import { Button } from '../../../components/common/Button';
 import { FailureBanner } from '../../../components/common/FailureBanner';
-import { FormField } from '../../../components/common/FormField';
 import { toast } from '../../../components/common/toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import type { ScreenProps } from '../../../navigation/routes';
-import { CODE_INPUT, NEW_PASSWORD_INPUT } from '../components/inputKinds';
 import { ResetStep } from './ResetStep';
 
 export function ResetPasswordScreen({
@@ -30,15 +29,11 @@ export function ResetPasswordScreen({
 
   return (
     <ResetStep step={3} title={t('auth.resetPasswordTitle')} help={t('auth.resetPasswordHelp')}>
-      {codeRefused && (
-        <FormField {...CODE_INPUT} control={form.control} name="code" label={t('auth.code')} />
-      )}
-      <FormField
-        {...NEW_PASSWORD_INPUT}
+      {codeRefused && <ResetCodeField control={form.control} name="code" />}
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('auth.newPassword')}
-        hint={t('auth.passwordHint', { min: LIMITS.passwordMin })}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />

@@ -1,4 +1,4 @@
-import type { LocationCheck } from '@kochi/domain';
+import type { LocationCheck, LocationProblem } from '@kochi/domain';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
@@ -24,7 +24,9 @@ export function StatusChip({ check }: { check: LocationCheck }): ReactElement {
   return <Pill role="status" label={label} tone={TONES[check.state]} style={styles.chip} />;
 }
 
-function wordsFor(check: LocationCheck) {
+function wordsFor(
+  check: LocationCheck,
+): Exclude<LocationCheck['state'] | LocationProblem, 'unknown' | 'error' | 'approximate'> {
   const kind = check.state === 'error' ? check.problem : check.state;
   if (kind === 'unknown') return 'checking';
   return kind === 'approximate' ? 'imprecise' : kind;

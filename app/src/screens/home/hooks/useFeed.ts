@@ -1,17 +1,14 @@
-import type { Page, Post } from '@kochi/domain';
+import type { Post } from '@kochi/domain';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import type { PagedResult } from '../../../api/paging';
 import { useFeedView } from '../../../posts/feedView';
 import { REFETCH_GAP_MS } from '../../../realtime/refetchSoon';
 import { feedQuery, fitFeedToView, refreshFeed } from '../utils/feed';
 import { keepFeedStored, restoreFeed } from '../utils/storedFeed';
 
-type FeedResult = UseInfiniteQueryResult<InfiniteData<Page<Post>>>;
+type FeedResult = PagedResult<Post>;
 
 /** Home's posts: stored for the next launch, bounded in memory, and refreshed when there is news. */
 export function useFeed(): FeedResult {

@@ -1,13 +1,9 @@
-import type { Page, QueueItem } from '@kochi/domain';
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type { QueueItem } from '@kochi/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { giveVerdict, type Verdict } from '../../../api/admin';
 import { hasCode } from '../../../api/ApiError';
 import { dropFromLists } from '../../../api/editCache';
-import { pagedQuery } from '../../../api/paging';
+import { pagedQuery, type PagedResult } from '../../../api/paging';
 import { queryClient } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { toast } from '../../../components/common/toast';
@@ -23,7 +19,7 @@ export interface Decision {
 }
 
 interface ReportQueue {
-  query: UseInfiniteQueryResult<InfiniteData<Page<QueueItem>>>;
+  query: PagedResult<QueueItem>;
   /** False while a verdict is being sent, and just after the cards have moved. */
   ready: boolean;
   decide: (decision: Decision) => void;

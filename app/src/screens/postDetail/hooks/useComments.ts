@@ -1,19 +1,15 @@
 import type { Comment, NewCommentBody, Page } from '@kochi/domain';
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { nullIfGone } from '../../../api/ApiError';
 import { addComment, deleteComment } from '../../../api/comments';
 import { dropFromLists, editCache } from '../../../api/editCache';
-import { pagedQuery, type Pages } from '../../../api/paging';
+import { pagedQuery, type Pages, type PagedResult } from '../../../api/paging';
 import { queryClient } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 
 export interface Comments {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Comment>>>;
+  query: PagedResult<Comment>;
   /** What was sent from this screen and belongs on a page that has not been loaded. */
   beyondPages: Comment[];
   sentCount: number;

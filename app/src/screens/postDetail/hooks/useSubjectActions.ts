@@ -4,7 +4,7 @@ import { confirm } from '../../../components/common/confirm';
 import { toast } from '../../../components/common/toast';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
-import { useDeletePost } from '../../../posts/useDeletePost';
+import { askToDeletePost } from '../../../posts/askToDeletePost';
 import { block } from '../../blocked/blocking';
 import type { Subject } from '../subject';
 import type { Comments } from './useComments';
@@ -20,7 +20,6 @@ export function useSubjectActions(
   comments: Comments,
 ): SubjectActions {
   const navigation = useNavigation();
-  const deletePost = useDeletePost();
 
   function leave(): void {
     // The user may have gone elsewhere while the server answered.
@@ -40,7 +39,7 @@ export function useSubjectActions(
 
   const remove = useAction(async ({ type, id }: Subject) => {
     if (type === 'comment') await deleteComment(id);
-    else if (await deletePost(id)) leave();
+    else if (await askToDeletePost(id)) leave();
   });
 
   const blockAuthor = useAction(async ({ author }: Subject) => {
