@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Profile, Session } from '@kochi/domain';
 import { gathered } from '../batches';
 import type { Database, Tx } from '../db/database';
-import { jsonTable } from '../db/json';
+import { jsonTable } from '../db/jsonTable';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { DAY, fromNow, now } from '../time';

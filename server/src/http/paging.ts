@@ -1,6 +1,5 @@
 import type { Page } from '@kochi/domain';
 import { Refusal } from './refusal';
-import { writtenReply } from './serialise';
 
 /** Where a list sorted by `seq` starts when no cursor is given. */
 const START = { newest: Number.MAX_SAFE_INTEGER, oldest: 0 };
@@ -30,15 +29,6 @@ export function toPage<Row extends { seq: number }, Item>(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(present),
-    next_cursor: cursorOf(last && keyOf(last)),
+    next_cursor: last ? keyOf(last).join('.') : null,
   };
-}
-
-/** A page from items that are JSON already, with commas between them. */
-export function writtenPage<Item>(items: Buffer | string, lastKey?: number[]): Page<Item> {
-  return writtenReply('{"items":[', items, `],"next_cursor":${JSON.stringify(cursorOf(lastKey))}}`);
-}
-
-function cursorOf(key?: number[]): string | null {
-  return key?.join('.') ?? null;
 }

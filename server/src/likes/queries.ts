@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { refusalByBlock } from '../blocks/queries';
 import { isVisible } from '../content/standing';
 import type { Tx } from '../db/database';
-import { jsonTable } from '../db/json';
+import { jsonTable } from '../db/jsonTable';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
 import { Refusal } from '../http/refusal';

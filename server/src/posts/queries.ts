@@ -1,11 +1,14 @@
+import assert from 'node:assert/strict';
 import type { OwnPostsQuery, Page, PageQuery, Person, Post } from '@kochi/domain';
-import { type InferResult, type RawBuilder, sql } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { openTo, shownTo, stateIn } from '../content/standing';
-import { jsonObject, jsonWords } from '../db/json';
+import { type Json, jsonWriter } from '../db/jsonWriter';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/schema';
-import { seqCursor, toPage, writtenPage } from '../http/paging';
-import type { ImageAddresses, ImageLinks } from '../media/links';
+import { seqCursor, toPage } from '../http/paging';
+import { writtenReply } from '../http/serialise';
+import { type ImageLinks, imagePath } from '../media/links';
+import type { Variant } from '../media/prints';
 import { memoize } from '../memoize';
 
 /** Who is looking at posts, and what is needed to show them. */
@@ -17,14 +20,11 @@ export interface View {
 
 type PostQuery = ReturnType<typeof selectPosts>;
 
-/** Marks the place of an image's id in an address. */
-const ANY_IMAGE = '{image}';
-
 export async function findPost(
   { db, links, viewerId }: View,
   id: string,
 ): Promise<Post | undefined> {
-  const row = await selectPosts(db, viewerId, links.plain(ANY_IMAGE))
+  const row = await selectPosts(db, viewerId, links.base)
     .where('posts.id', '=', id)
     .where(openTo('posts', viewerId))
     .executeTakeFirst();
@@ -35,7 +35,7 @@ export async function listOwnPosts(
   { db, links, viewerId }: View,
   { state, cursor, limit }: OwnPostsQuery,
 ): Promise<Page<Post>> {
-  const own = selectPosts(db, viewerId, links.plain(ANY_IMAGE)).where('author_id', '=', viewerId);
+  const own = selectPosts(db, viewerId, links.base).where('author_id', '=', viewerId);
   const posts = state ? own.where('status', '=', state) : own;
   const rows = await newestBefore(posts, seqCursor(cursor, 'newest'))
     .limit(limit + 1)
@@ -48,24 +48,31 @@ export async function listFeed(
   { db, links, viewerId }: View,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Post>> {
-  const { image_url, thumbnail_url } = links.plain(ANY_IMAGE);
-  const before = seqCursor(cursor, 'newest');
-  const [page] = await feedQuery(limit)(db, viewerId, before, image_url, thumbnail_url);
-  return writtenPage(page?.items ?? '', page?.has_more ? [page.last_seq] : undefined);
+  const [page] = await feedQuery(limit)(db, viewerId, links.base, seqCursor(cursor, 'newest'));
+  assert(page, 'An aggregate always gives one row');
+  return writtenReply(page.json);
 }
 
 /** One query for each page size, since either engine plans anew whenever a limit is a parameter. */
 const feedQuery = memoize((limit: number) =>
-  prepared((db, viewerId: string, before: number, image_url: string, thumbnail_url: string) => {
+  prepared((db, viewerId: string, linkBase: string, before: number) => {
+    const json = jsonWriter(db);
     const shown = shownTo('posts', viewerId);
-    const posts = selectPosts(db, viewerId, { image_url, thumbnail_url }).where(shown);
-    const items = sql`string_agg(json, ',' order by seq desc)`;
+    const posts = newestBefore(selectPosts(db, viewerId, linkBase).where(shown), before);
     const page = db
-      .selectFrom(newestBefore(posts, before).limit(sql.lit(limit)).as('post'))
-      .select(eb => [jsonWords(db).verbatim(items).as('items'), eb.fn.min('seq').as('last_seq')]);
-    const next = sql<number | null>`(select seq from posts where ${shown} and seq < last_seq
-      order by seq desc limit 1)`;
-    return db.selectFrom(page.as('page')).selectAll().select(next.as('has_more'));
+      .selectFrom(posts.limit(sql.lit(limit)).as('post'))
+      .select(eb => [
+        json.asText(json.list(eb.ref('json'))).as('items'),
+        eb.fn.min('seq').as('last_seq'),
+      ]);
+    // Null unless another post follows the page's last.
+    const cursor = sql`(select cast(last_seq as text) from posts
+      where ${shown} and seq < last_seq order by seq desc limit 1)`;
+    const reply = json.object<Page<Post>>({
+      items: [sql.ref('items')],
+      next_cursor: json.text(cursor),
+    });
+    return db.selectFrom(page.as('page')).select(json.asReply(reply).as('json'));
   }),
 );
 
@@ -74,35 +81,40 @@ function newestBefore(posts: PostQuery, seq: number): PostQuery {
 }
 
 /** Each post as the API gives it, in JSON. The coordinates are never read back. */
-function selectPosts(db: Db, viewerId: string, patterns: ImageAddresses) {
-  const { boolean, time } = jsonWords(db);
-  const address = (pattern: string): RawBuilder<string> =>
-    sql`replace(${pattern}, ${sql.lit(ANY_IMAGE)}, image_public_id)`;
-  const post = jsonObject<Post>(db, {
-    id: 'posts.id',
-    author: jsonObject<Person>(db, { id: 'author_id', account_name: 'account_name' }),
-    image_url: address(patterns.image_url),
-    thumbnail_url: address(patterns.thumbnail_url),
-    width: 'width',
-    height: 'height',
-    caption: 'caption',
-    place_name: 'place_name',
-    taken_at: time('taken_at'),
-    created_at: time('posts.created_at'),
-    like_count: 'like_count',
-    comment_count: 'comment_count',
-    revision: 'revision',
-    liked: boolean(sql`likes.user_id is not null`),
-    state: stateIn('posts'),
-    removal_reason: 'removal_reason',
-  });
+function selectPosts(db: Db, viewerId: string, linkBase: string) {
+  const { asText, boolean, number, object, plain, text, time } = jsonWriter(db);
   return db
     .selectFrom('posts')
     .innerJoin('profiles', 'profiles.id', 'posts.author_id')
     .leftJoin('likes', join =>
       join.onRef('likes.post_id', '=', 'posts.id').on('likes.user_id', '=', viewerId),
     )
-    .select(eb => ['seq', 'image_public_id', eb.cast<string>(post, 'text').as('json')]);
+    .select(({ cast, eb, ref, val }) => {
+      const link = (variant: Variant): Json =>
+        plain(cast(val(linkBase), 'text'), ...imagePath(ref('image_public_id'), variant));
+      const post = object<Post>({
+        id: plain(ref('posts.id')),
+        author: object<Person>({
+          id: plain(ref('author_id')),
+          account_name: text(ref('account_name')),
+        }),
+        image_url: link('full'),
+        thumbnail_url: link('thumb'),
+        width: number(ref('width')),
+        height: number(ref('height')),
+        caption: text(ref('caption')),
+        place_name: text(ref('place_name')),
+        taken_at: time(ref('taken_at')),
+        created_at: time(ref('posts.created_at')),
+        like_count: number(ref('like_count')),
+        comment_count: number(ref('comment_count')),
+        revision: number(ref('revision')),
+        liked: boolean(eb('likes.user_id', 'is not', null)),
+        state: plain(stateIn('posts')),
+        removal_reason: text(ref('removal_reason')),
+      });
+      return ['seq', 'image_public_id', asText(post).as('json')];
+    });
 }
 
 function present(
