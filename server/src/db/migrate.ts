@@ -3,6 +3,7 @@ import { OperatorError } from '../operatorError';
 import type { EngineName } from './engine';
 import { createTables } from './migrations/0001-tables';
 import { createTallies } from './migrations/0002-tallies';
+import { createFeedIndexes } from './migrations/0003-feed-indexes';
 import type { Db } from './schema';
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -15,6 +16,7 @@ export async function migrate(db: Db, engine: EngineName): Promise<void> {
       getMigrations: async () => ({
         '0001-tables': { up: tx => createTables(tx, engine) },
         '0002-tallies': { up: tx => createTallies(tx, engine) },
+        '0003-feed-indexes': { up: tx => createFeedIndexes(tx, engine) },
       }),
     },
   }).migrateToLatest();

@@ -1,4 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { PRINT } from '@kochi/domain';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { Refusal } from '../http/refusal';
 
@@ -14,6 +16,9 @@ sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer'] });
 sharp.concurrency(1);
 sharp.cache(false);
 
+/** Leaves cores for the feed, and some of Node's four worker threads for files and passwords. */
+const inTurn = pLimit(availableParallelism() > 4 ? 2 : 1);
+
 /** Makes both variants anew from the upload's pixels: upright, sRGB, and nothing but the picture. */
 export async function encodePrint(upload: Buffer): Promise<Record<Variant, Buffer>> {
   if (upload.length < JPEG_START.length) refuseDamaged();
@@ -26,7 +31,10 @@ export async function encodePrint(upload: Buffer): Promise<Record<Variant, Buffe
   if (width !== PRINT.width || height !== PRINT.height) {
     throw new Refusal('image_wrong_size', 'file');
   }
+  return inTurn(encodeVariants, upload);
+}
 
+async function encodeVariants(upload: Buffer): Promise<Record<Variant, Buffer>> {
   const full = await sharp(upload, { autoOrient: true })
     .toColourspace('srgb')
     .jpeg({ quality: PRINT.jpegQuality * 100 })

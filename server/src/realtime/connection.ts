@@ -6,7 +6,8 @@ import { SECOND } from '../time';
 export const HEARTBEAT = 30 * SECOND;
 /** What may wait for a client that is not reading. Past it the client is dropped, and catches up. */
 const BACKLOG_BYTES = 256 * 1024;
-const AS_TEXT = { binary: false };
+const FINAL_TEXT_FRAME = 0x81;
+const TWO_BYTE_LENGTH = 126;
 
 export interface Connection {
   socket: WebSocket;
@@ -19,16 +20,25 @@ export function encode(message: ServerMessage): Buffer {
 }
 
 export function send(socket: WebSocket, encoded: Buffer): void {
-  socket.send(encoded, AS_TEXT);
+  socket.send(encoded, { binary: false });
   dropIfBehind(socket);
 }
 
-/** In one write to the network, which is most of the cost of sending. */
-export function sendTogether({ socket, transport }: Connection, messages: Buffer[]): void {
-  transport.cork();
-  for (const encoded of messages) socket.send(encoded, AS_TEXT);
-  transport.uncork();
+/** Frames messages once for any number of sockets. The library would do so for each socket anew. */
+export function frameAll(messages: ServerMessage[]): Buffer {
+  return Buffer.concat(messages.map(encode).flatMap(text => [frameHead(text.length), text]));
+}
+
+export function sendFramed({ socket, transport }: Connection, frames: Buffer): void {
+  if (socket.readyState !== socket.OPEN) return;
+  transport.write(frames);
   dropIfBehind(socket);
+}
+
+/** RFC 6455, section 5.2, for a whole text message of under 64 KB. */
+function frameHead(length: number): Buffer {
+  const size = length < TWO_BYTE_LENGTH ? [length] : [TWO_BYTE_LENGTH, length >> 8, length & 0xff];
+  return Buffer.from([FINAL_TEXT_FRAME, ...size]);
 }
 
 /** Drops the socket once it misses a heartbeat, or stops reading the answers to its own pings. */

@@ -3,7 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { type Caller, callerFinder } from '../accounts/sessions';
 import { gathered } from '../batches';
 import type { Services } from '../services';
-import { type Connection, encode, send, sendTogether } from './connection';
+import { type Connection, encode, frameAll, send, sendFramed } from './connection';
 
 const TRY_AGAIN_LATER = 1013;
 const SOCKETS_PER_ACCOUNT = 20;
@@ -48,11 +48,12 @@ export function createHub({ bus, database, settings }: Services, log: FastifyBas
     if (members.size > maxSockets) oldest?.socket.terminate();
   }
 
+  /** The events of a turn take one write to each socket, which is most of the cost of sending. */
   const broadcast = gathered(async (events: LiveEvent[]) => {
     if (byUser.size === 0) return;
-    const messages = events.map(encode);
+    const frames = frameAll(events);
     for (const members of byUser.values()) {
-      for (const member of members) if (member.ready) sendTogether(member, messages);
+      for (const member of members) if (member.ready) sendFramed(member, frames);
     }
   });
 
