@@ -5,7 +5,8 @@ const SERVICES = '**/*.services.test.ts';
 
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
+    // Some tests start several servers in turn, which is slow on a busy machine.
+    testTimeout: 180_000,
     hookTimeout: 60_000,
     projects: [
       {

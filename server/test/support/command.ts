@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished } from 'vitest';
 import { Client } from './client';
-import { eventually } from './socket';
 
 const CLI = fileURLToPath(new URL('../../src/cli.ts', import.meta.url));
 
@@ -29,11 +28,13 @@ export function runProgram(
     await ended;
   });
 
-  /** Waits for the output to match, and returns the match. */
+  /** Waits for the output to match, for as long as the program runs, and returns the match. */
   const printed = (pattern: RegExp) =>
-    eventually(() => {
-      expect(output).toMatch(pattern);
-      return pattern.exec(output)![0];
+    new Promise<string>((resolve, reject) => {
+      const look = () => pattern.test(output) && resolve(pattern.exec(output)![0]);
+      for (const stream of [child.stdout, child.stderr]) stream.on('data', look);
+      ended.then(() => reject(new Error(`The program ended before ${pattern}:\n${output}`)));
+      look();
     });
   return { child, ended, printed, address: () => printed(/http:\/\/127\.0\.0\.1:\d+/) };
 }
