@@ -7,7 +7,7 @@ import type { Tx } from '../db/database';
 import type { Db } from '../db/schema';
 import { seqCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
-import { announce, changeCounts, lockVisiblePost } from '../posts/counts';
+import { announce, changeCommentCount, lockVisiblePost } from '../posts/counts';
 import { now } from '../time';
 
 export interface NewComment {
@@ -59,7 +59,7 @@ export async function createComment(tx: Tx, comment: NewComment): Promise<boolea
     .onConflict(conflict => conflict.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(idTaken);
-  announce(tx, 'comment.created', await changeCounts(tx, post.id, 'comment_count', 1), comment.id);
+  announce(tx, 'comment.created', await changeCommentCount(tx, post.id, 1), comment.id);
   return true;
 }
 

@@ -1,6 +1,6 @@
 import type { ReportReason, TargetType } from '@kochi/domain';
 import type { Tx } from '../db/database';
-import { announce, changeCounts, lockPost, type PostState } from '../posts/counts';
+import { announce, changeCommentCount, lockPost, type PostState } from '../posts/counts';
 import { isVisible, type Standing } from './standing';
 
 export interface Target {
@@ -57,6 +57,6 @@ export async function announceChange(
   change: 'removed' | 'restored',
 ): Promise<void> {
   if (item.target_type === 'post') return announce(tx, `post.${change}`, item.post);
-  const post = await changeCounts(tx, item.post.id, 'comment_count', change === 'removed' ? -1 : 1);
+  const post = await changeCommentCount(tx, item.post.id, change === 'removed' ? -1 : 1);
   announce(tx, `comment.${change}`, post, item.target_id);
 }

@@ -28,22 +28,17 @@ export function lockPost(tx: Tx, id: string): Promise<PostState | undefined> {
     .executeTakeFirst();
 }
 
-/** Locks a post for a like or a comment, which a hidden or removed post does not take. */
+/** Locks a post for a comment, which a hidden or removed post does not take. */
 export async function lockVisiblePost(tx: Tx, id: string): Promise<PostState> {
   const post = await lockPost(tx, id);
   if (!post || !isVisible(post)) throw new Refusal('not_found');
   return post;
 }
 
-export function changeCounts(
-  tx: Tx,
-  id: string,
-  count: 'like_count' | 'comment_count',
-  by: number,
-): Promise<PostState> {
+export function changeCommentCount(tx: Tx, id: string, by: number): Promise<PostState> {
   return tx.db
     .updateTable('posts')
-    .set(count, eb => eb(count, '+', by))
+    .set('comment_count', eb => eb('comment_count', '+', by))
     .set('revision', eb => eb('revision', '+', 1))
     .where('id', '=', id)
     .returning(POST_STATE)
