@@ -1,9 +1,11 @@
-import type { Language } from './language';
+import type { Localised } from './language';
 import { LIMITS, PRINT } from './limits';
 
-type ErrorEntry = { status: number } & Record<Language, string>;
+type ErrorEntry = { status: number } & Localised;
 
 const entry = (status: number, en: string, ja: string): ErrorEntry => ({ status, en, ja });
+
+const UPLOAD_MB = LIMITS.uploadBytes / 1024 ** 2;
 
 /** Every refusal the API can give. Schemas name these codes, so forms show the same words. */
 // prettier-ignore
@@ -41,7 +43,7 @@ export const ERRORS = {
 
   // Images and posts
   image_missing: entry(400, 'Send the photo in the field "file".', '写真は「file」フィールドで送信してください。'),
-  image_too_large: entry(413, 'The photo is larger than 5 MB.', '写真が5MBを超えています。'),
+  image_too_large: entry(413, `The photo is larger than ${UPLOAD_MB} MB.`, `写真が${UPLOAD_MB}MBを超えています。`),
   image_not_jpeg: entry(415, 'The photo is not a JPEG.', '写真がJPEG形式ではありません。'),
   image_damaged: entry(422, 'The photo is empty, damaged or cut short.', '写真が空か、壊れているか、途中で切れています。'),
   image_wrong_size: entry(422, `The photo must be ${PRINT.width}×${PRINT.height} pixels.`, `写真は${PRINT.width}×${PRINT.height}ピクセルである必要があります。`),

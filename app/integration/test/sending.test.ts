@@ -207,7 +207,9 @@ describe('accounts', () => {
     const { phone } = await setScene();
     phone.once('upload', refuse('suspended', 403));
     const id = await phone.post();
-    (await phone.resting()).fire();
+    const timer = await phone.resting();
+    expect(phone.store.find(id)).toMatchObject({ stage: 'queued', refusal: null });
+    timer.fire();
     await phone.reaches(id, 'posted');
   });
 });

@@ -4,7 +4,7 @@ import { identityKey } from '../text';
 import { refusal } from '../wire/common';
 
 /** What a user types to show that they mean to delete their account. */
-export const DELETION_WORD: Localised = { en: 'DELETE', ja: '削除' };
+const DELETION_WORD: Localised = { en: 'DELETE', ja: '削除' };
 
 /** What deleting an account says, in the app and on the web alike. */
 export const DELETION_TEXT = {

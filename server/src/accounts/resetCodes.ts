@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { LIMITS, type ResetConfirmBody } from '@kochi/domain';
 import type { Database, Tx } from '../db/database';
+import type { Schema } from '../db/schema';
 import { Refusal } from '../http/refusal';
 import { fromNow, MINUTE, now } from '../time';
 import { hashSecret, matchesSecret } from './passwords';
@@ -55,7 +56,10 @@ export async function deleteExpiredResetCodes(tx: Tx): Promise<void> {
   await tx.db.deleteFrom('reset_codes').where('expires_at', '<=', now()).execute();
 }
 
-function spendTry(tx: Tx, userId: string) {
+function spendTry(
+  tx: Tx,
+  userId: string,
+): Promise<Pick<Schema['reset_codes'], 'user_id' | 'code_hash'> | undefined> {
   return tx.db
     .updateTable('reset_codes')
     .set(eb => ({ tries: eb('tries', '+', 1) }))

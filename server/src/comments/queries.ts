@@ -1,16 +1,18 @@
 import type { Comment, Page, PageQuery } from '@kochi/domain';
-import type { InferResult } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { refuseIfBlocked } from '../blocks/queries';
 import { idTaken, isReplay } from '../content/replays';
 import { openTo, stateOf } from '../content/standing';
 import type { Tx } from '../db/database';
-import type { Db } from '../db/schema';
+import type { Db, Schema } from '../db/schema';
 import { seqCursor, toPage } from '../http/paging';
 import { Refusal } from '../http/refusal';
 import { announce, changeCommentCount, lockVisiblePost } from '../posts/counts';
 import { now } from '../time';
 
-export interface NewComment {
+type CommentRow = Selectable<Schema['comments']> & { account_name: string };
+
+interface NewComment {
   id: string;
   post_id: string;
   author_id: string;
@@ -63,7 +65,7 @@ export async function createComment(tx: Tx, comment: NewComment): Promise<boolea
   return true;
 }
 
-function selectComments(db: Db) {
+function selectComments(db: Db): SelectQueryBuilder<Schema, 'comments' | 'profiles', CommentRow> {
   return db
     .selectFrom('comments')
     .innerJoin('profiles', 'profiles.id', 'comments.author_id')
@@ -71,7 +73,7 @@ function selectComments(db: Db) {
     .select('account_name');
 }
 
-function present(row: InferResult<ReturnType<typeof selectComments>>[number]): Comment {
+function present(row: CommentRow): Comment {
   return {
     id: row.id,
     post_id: row.post_id,

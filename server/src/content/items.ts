@@ -18,7 +18,9 @@ export const TABLE = { post: 'posts', comment: 'comments' } as const;
 
 export async function lockItem(tx: Tx, target: Target): Promise<Item | undefined> {
   const { target_type, target_id } = target;
-  const findComment = () =>
+  const findComment = (): Promise<
+    (Standing & { post_id: string; author_id: string }) | undefined
+  > =>
     tx.db
       .selectFrom('comments')
       .select(['post_id', 'author_id', 'status', 'open_reports'])

@@ -43,7 +43,12 @@ export function createApi(settings: Settings, logStream: Writable): Api {
 }
 
 /** Database errors carry the failing row in other fields, coordinates and all. */
-function describeError({ name, code, message, stack = '' }: FastifyError) {
+function describeError({
+  name,
+  code,
+  message,
+  stack = '',
+}: FastifyError): Record<'type' | 'code' | 'message' | 'stack', string> {
   return { type: name, code, message, stack };
 }
 

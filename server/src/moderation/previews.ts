@@ -1,10 +1,17 @@
 import type { ContentPreview } from '@kochi/domain';
+import type { Selectable } from 'kysely';
 import { type Standing, stateOf } from '../content/standing';
-import type { Db } from '../db/schema';
+import type { Db, Schema } from '../db/schema';
 import type { ImageLinks } from '../media/links';
 import { keyOf } from './targets';
 
 type MaybeTarget = Parameters<typeof keyOf>[0];
+
+interface PostRow extends Standing, Pick<ContentPreview['post'], 'id' | 'caption' | 'place_name'> {
+  author_id: string;
+  account_name: string;
+  image_public_id: string;
+}
 
 /** An item as admins see it, whatever its state and whoever they have blocked. */
 export interface Previewed extends Standing {
@@ -40,12 +47,12 @@ export async function loadPreviews(
   return target => found.get(keyOf(target));
 }
 
-async function selectComments(db: Db, ids: string[]) {
+async function selectComments(db: Db, ids: string[]): Promise<Selectable<Schema['comments']>[]> {
   if (ids.length === 0) return [];
   return db.selectFrom('comments').selectAll().where('id', 'in', ids).execute();
 }
 
-async function selectPosts(db: Db, ids: string[]) {
+async function selectPosts(db: Db, ids: string[]): Promise<PostRow[]> {
   if (ids.length === 0) return [];
   return db
     .selectFrom('posts')

@@ -1,6 +1,6 @@
-import type { Page, PageQuery, QueueItem, QueueSummary } from '@kochi/domain';
-import { sql } from 'kysely';
-import type { Db } from '../db/schema';
+import type { Page, PageQuery, QueueItem, QueueSummary, ReportReason } from '@kochi/domain';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Db, Schema } from '../db/schema';
 import { readCursor, toPage } from '../http/paging';
 import type { ImageLinks } from '../media/links';
 import { loadPreviews } from './previews';
@@ -97,11 +97,14 @@ async function loadAuthors(db: Db, ids: string[]): Promise<QueueItem['target']['
   }));
 }
 
-function openReports(db: Db, targetIds: string[]) {
+function openReports(db: Db, targetIds: string[]): SelectQueryBuilder<Schema, 'reports', object> {
   return db.selectFrom('reports').where('target_id', 'in', targetIds).where('status', '=', 'open');
 }
 
-async function tallyReasons(db: Db, targetIds: string[]) {
+async function tallyReasons(
+  db: Db,
+  targetIds: string[],
+): Promise<{ key: string; reason: ReportReason; count: number }[]> {
   const tallies = await openReports(db, targetIds)
     .select(eb => ['target_type', 'target_id', 'reason', eb.fn.countAll<number>().as('count')])
     .groupBy(['target_id', 'target_type', 'reason'])
@@ -109,7 +112,10 @@ async function tallyReasons(db: Db, targetIds: string[]) {
   return tallies.map(tally => ({ ...tally, key: keyOf(tally) }));
 }
 
-async function oldestReports(db: Db, targetIds: string[]) {
+async function oldestReports(
+  db: Db,
+  targetIds: string[],
+): Promise<{ key: string; shown: QueueItem['reports'][number] }[]> {
   const place = sql<number>`row_number() over (partition by target_id, target_type order by seq)`;
   const reports = await db
     .selectFrom(openReports(db, targetIds).selectAll().select(place.as('place')).as('report'))

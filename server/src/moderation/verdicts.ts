@@ -1,6 +1,6 @@
 import { REPORT_REASONS, type ReportReason, type VerdictReply } from '@kochi/domain';
 import { lockAccount, updateAccount } from '../accounts/queries';
-import { changeStanding, type Item, lockItem } from '../content/items';
+import { changeStanding, type Item, lockItem, type Target } from '../content/items';
 import type { Tx } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { now } from '../time';
@@ -65,7 +65,7 @@ export async function setSuspended(
 }
 
 async function lockReportedItem(tx: Tx, reportId: string): Promise<Item> {
-  const findReport = () =>
+  const findReport = (): Promise<Target & { status: string }> =>
     tx.db
       .selectFrom('reports')
       .select(['target_type', 'target_id', 'status'])

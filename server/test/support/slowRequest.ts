@@ -9,7 +9,7 @@ export const FORM_TYPE = { 'content-type': 'multipart/form-data; boundary=x' };
 export const FORM_START = Buffer.from(
   '--x\r\nContent-Disposition: form-data; name="file"; filename="print.jpg"\r\n\r\n',
 );
-export const PRINT_FORM = Buffer.concat([FORM_START, PRINT_JPEG, Buffer.from('\r\n--x--\r\n')]);
+const PRINT_FORM = Buffer.concat([FORM_START, PRINT_JPEG, Buffer.from('\r\n--x--\r\n')]);
 
 /** A POST that the server has taken up, and whose body the test writes at its own pace. */
 export async function beginPost({ url, token }: Client, path: string, headers = {}) {
