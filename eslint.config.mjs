@@ -54,6 +54,12 @@ export default [
     },
   },
   {
+    // Screens are built from the app's other modules, and only the navigator knows of them.
+    files: ['app/src/**'],
+    ignores: ['app/src/{navigation,screens}/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['**/screens/**'] }] },
+  },
+  {
     files: ['domain/src/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['@kochi/*', 'node:*', 'react*'] }] },
   },

@@ -7,22 +7,20 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 import { name as appName } from '../app.json';
 import { gps } from './support/fakeLocation';
+import { ME, postNumber } from './support/samples';
 
 Object.assign(NativeModules, {
   BugsnagReactNative: {},
   BugsnagReactNativeEmitter: { addListener() {}, removeListeners() {} },
 });
 
-const TIME = '2026-08-09T03:00:00.000Z';
-const ME = { id: '6f1f3c52-5d0b-4a53-9a55-0c5d3f0f7a11', account_name: 'aki' };
 const PROFILE = {
   ...ME,
   email: 'aki@example.com',
   role: 'user',
   suspended: false,
-  created_at: TIME,
+  created_at: '2026-08-09T03:00:00.000Z',
 };
-const IMAGE = { image_url: '/images/1', width: 1080, height: 1320 };
 
 const posts = [];
 networking.replies = {
@@ -38,21 +36,14 @@ networking.replies = {
   }),
   'GET /posts/ID': () => posts[0],
   'GET /posts/ID/comments': () => ({ items: [], next_cursor: null }),
-  'POST /media': () => ({ ...IMAGE, image_public_id: 'upload' }),
+  'POST /media': () => ({
+    image_public_id: 'upload',
+    image_url: '/images/1',
+    width: 1080,
+    height: 1320,
+  }),
   'POST /posts': body => {
-    posts.push({
-      ...body,
-      ...IMAGE,
-      author: ME,
-      thumbnail_url: '/images/1/thumb',
-      created_at: TIME,
-      like_count: 0,
-      comment_count: 0,
-      revision: 0,
-      liked: false,
-      state: 'visible',
-      removal_reason: null,
-    });
+    posts.push(postNumber(1, { ...body, author: ME }));
     return posts[0];
   },
 };

@@ -2,7 +2,6 @@ import { expect, type Page } from '@playwright/test';
 import { button, field, text } from './app';
 import { KOCHI_CITY } from './users';
 
-export const KATSURAHAMA = { lat: 33.4971, lng: 133.5747 };
 export const OSAKA = { lat: 34.69, lng: 135.5 };
 
 export const shutter = (page: Page) => button(page, 'Take photo');

@@ -14,7 +14,7 @@ export const MARGIN = {
   date: { left: 780, top: 1204, width: 260, height: 70 },
 } satisfies Record<string, Region>;
 
-export const printOnScreen = (page: Page) =>
+const printOnScreen = (page: Page) =>
   page.locator('img[alt^="Your print of"]').filter({ visible: true });
 
 /** The JPEG that Preview shows. */

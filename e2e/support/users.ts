@@ -1,5 +1,6 @@
 import { PRINT } from '@kochi/domain';
 import sharp from 'sharp';
+import { formWith } from '../../server/test/support/prints';
 import { SAMPLE_SCENE } from './browser';
 import type { Server } from './server';
 
@@ -31,8 +32,7 @@ export async function createUser(server: Server, name: string) {
   }
 
   async function post(fields: object = {}, jpeg?: Buffer) {
-    const form = new FormData();
-    form.set('file', new Blob([jpeg ?? (await anyPrint())], { type: 'image/jpeg' }), 'print.jpg');
+    const form = formWith(jpeg ?? (await anyPrint()));
     const { image_public_id } = await call('POST', '/media', form);
     return call('POST', '/posts', {
       image_public_id,

@@ -1,28 +1,17 @@
-import { once } from 'node:events';
-import { text as readAll } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { openMailbox } from '../../server/test/support/mailbox';
 import { button, field, submitLogIn, text } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
 const NEW_PASSWORD = 'a new passphrase';
 const codeIn = (message: string) => message.match(/(?:code is|code for \w+:) (\d{8})/)[1];
 
-const withMail = test.extend<{ inbox: { url: string; messages: string[] } }>({
-  inbox: async ({}, use) => {
-    const messages = [];
-    const smtp = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
-      onData: async (stream, _session, done) => {
-        messages.push(await readAll(stream));
-        done();
-      },
-    });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
-    await use({ url: `smtp://127.0.0.1:${smtp.server.address().port}`, messages });
-    await new Promise(resolve => smtp.close(resolve));
+const withMail = test.extend<{ mailbox: Awaited<ReturnType<typeof openMailbox>> }>({
+  mailbox: async ({}, use) => {
+    const mailbox = await openMailbox();
+    await use(mailbox);
+    await mailbox.stop();
   },
-  serverSettings: ({ inbox }, use) => use({ SMTP_URL: inbox.url }),
+  serverSettings: ({ mailbox }, use) => use({ SMTP_URL: mailbox.url }),
 });
 
 async function askForCode(page, email) {
@@ -47,11 +36,11 @@ async function expectNewPasswordToWork(page, email) {
 
 withMail(
   'a mailed code sets a new password, and ends the old sessions',
-  async ({ page, inbox, newUser }) => {
+  async ({ page, mailbox, newUser }) => {
     const user = await newUser('visitor');
     await askForCode(page, user.email);
-    await expect.poll(() => inbox.messages).toHaveLength(1);
-    const fullWidth = codeIn(inbox.messages[0]).replace(
+    await expect.poll(() => mailbox.inbox).toHaveLength(1);
+    const fullWidth = codeIn(mailbox.inbox[0].body).replace(
       /\d/g,
       digit => '０１２３４５６７８９'[digit],
     );
@@ -65,11 +54,11 @@ withMail(
 
 withMail(
   'a wrong code is corrected without typing the password again',
-  async ({ page, inbox, newUser }) => {
+  async ({ page, mailbox, newUser }) => {
     const { email } = await newUser('visitor');
     await askForCode(page, email);
-    await expect.poll(() => inbox.messages).toHaveLength(1);
-    const code = codeIn(inbox.messages[0]);
+    await expect.poll(() => mailbox.inbox).toHaveLength(1);
+    const code = codeIn(mailbox.inbox[0].body);
 
     await field(page, 'Code').fill('123');
     await button(page, 'Next').click();

@@ -1,4 +1,5 @@
-import { logInAs, ME, OTHER, pass, postNumber, requests } from '../support/heldRequests';
+import { logInAs, pass, requests } from '../support/heldRequests';
+import { ME, OTHER, postNumber } from '../support/samples';
 import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { queryClient } from '../../src/api/queryClient';
 import { queryKeys } from '../../src/api/queryKeys';

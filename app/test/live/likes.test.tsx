@@ -1,4 +1,5 @@
-import { pass, postNumber, requests } from '../support/heldRequests';
+import { pass, requests } from '../support/heldRequests';
+import { postNumber } from '../support/samples';
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import fc from 'fast-check';

@@ -1,5 +1,5 @@
 import { PRINT } from '@kochi/domain';
-import sharp from 'sharp';
+import sharp, { type Region } from 'sharp';
 
 export const KOCHI_CITY = { lat: 33.55912, lng: 133.53117 };
 export const OSAKA = { lat: 34.69, lng: 135.5 };
@@ -20,7 +20,7 @@ export function formWith(bytes: Buffer, field = 'file') {
 }
 
 /** The mean colour of a region. */
-export async function colourOf(image: Buffer, region: sharp.Region) {
+export async function colourOf(image: Buffer, region: Region) {
   const pixels = await sharp(image).extract(region).toColourspace('srgb').raw().toBuffer();
   const sums = [0, 0, 0];
   pixels.forEach((value, index) => (sums[index % 3]! += value));

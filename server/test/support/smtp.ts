@@ -1,39 +1,16 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
+import { openMailbox } from './mailbox';
 import { eventually } from './socket';
 
-/** A real SMTP server on loopback, for the current test. */
+/** A mailbox for the current test. */
 export async function startSmtp() {
-  const inbox: { from: string; to: string[]; body: string }[] = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, done) {
-      const raw = await text(stream);
-      const content = raw.slice(raw.indexOf('\r\n\r\n'));
-      inbox.push({
-        from: envelope.mailFrom ? envelope.mailFrom.address : '',
-        to: envelope.rcptTo.map(recipient => recipient.address),
-        body: /encoding: base64/i.test(raw) ? Buffer.from(content, 'base64').toString() : content,
-      });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const stop = () => new Promise<void>(resolve => smtp.close(resolve));
-  onTestFinished(stop);
-
+  const mailbox = await openMailbox();
+  onTestFinished(mailbox.stop);
   return {
-    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-    inbox,
-    stop,
+    ...mailbox,
     async nextMail() {
-      await eventually(() => expect(inbox).not.toEqual([]));
-      return inbox.shift()!;
+      await eventually(() => expect(mailbox.inbox).not.toEqual([]));
+      return mailbox.inbox.shift()!;
     },
   };
 }
