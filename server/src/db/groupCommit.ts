@@ -1,6 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
 
+/** A request takes a few turns to reach its write, and an idle turn costs far less than an fsync. */
+const TURNS_TO_GATHER = 4;
+
 export interface GroupCommit {
   /** Runs `work` atomically, and settles once its group is on the disk. */
   add<Result>(work: () => Promise<Result>): Promise<Result>;
@@ -15,7 +18,7 @@ interface Job {
 }
 
 /**
- * Writes that arrive in the same turn of the event loop share one transaction, and so one fsync.
+ * Writes that arrive together share one transaction, and so one fsync.
  * Each has its own savepoint, so a refusal undoes only the write that was refused.
  */
 export function createGroupCommit(connection: Sqlite.Database): GroupCommit {
@@ -48,7 +51,7 @@ export function createGroupCommit(connection: Sqlite.Database): GroupCommit {
   }
 
   async function commitWaiting(): Promise<void> {
-    await nextTurn();
+    for (let turn = 0; turn < TURNS_TO_GATHER; turn++) await nextTurn();
     const group = waiting;
     waiting = [];
     try {
