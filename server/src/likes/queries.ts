@@ -1,11 +1,11 @@
 import type { ErrorCode, LikeReply } from '@kochi/domain';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { refusalByBlock } from '../blocks/queries';
 import { isVisible } from '../content/standing';
 import type { Tx } from '../db/database';
 import { jsonTable } from '../db/jsonTable';
 import { prepared } from '../db/prepared';
-import type { Db } from '../db/schema';
+import type { Db, Schema } from '../db/schema';
 import { Refusal } from '../http/refusal';
 import { announce, countsOf, POST_STATE } from '../posts/counts';
 import { now } from '../time';
@@ -54,7 +54,10 @@ export async function deleteLikesBy(tx: Tx, userId: string): Promise<void> {
   for (const post of posts) announce(tx, 'like.changed', post);
 }
 
-function given(db: Db, likes: string) {
+function given(
+  db: Db,
+  likes: string,
+): SelectQueryBuilder<Schema & { given: Record<'post_id' | 'user_id', string> }, 'given', object> {
   return db.selectFrom(jsonTable(db, likes, { post_id: 'uuid', user_id: 'uuid' }).as('given'));
 }
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import type { OwnPostsQuery, Page, PageQuery, Person, Post } from '@kochi/domain';
-import { type InferResult, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { openTo, shownTo, stateIn } from '../content/standing';
 import { type Json, jsonWriter } from '../db/jsonWriter';
 import { prepared } from '../db/prepared';
-import type { Db } from '../db/schema';
+import type { Db, Schema } from '../db/schema';
 import { seqCursor, toPage } from '../http/paging';
 import { writtenReply } from '../http/serialise';
 import { type ImageLinks, imagePath } from '../media/links';
@@ -18,7 +18,13 @@ export interface View {
   viewerId: string;
 }
 
-type PostQuery = ReturnType<typeof selectPosts>;
+interface PostRow {
+  seq: number;
+  image_public_id: string;
+  json: string;
+}
+
+type PostQuery = SelectQueryBuilder<Schema, 'posts' | 'profiles', PostRow>;
 
 export async function findPost(
   { db, links, viewerId }: View,
@@ -81,7 +87,7 @@ function newestBefore(posts: PostQuery, seq: number): PostQuery {
 }
 
 /** Each post as the API gives it, in JSON. The coordinates are never read back. */
-function selectPosts(db: Db, viewerId: string, linkBase: string) {
+function selectPosts(db: Db, viewerId: string, linkBase: string): PostQuery {
   const { asText, boolean, number, object, plain, text, time } = jsonWriter(db);
   return db
     .selectFrom('posts')
@@ -117,10 +123,7 @@ function selectPosts(db: Db, viewerId: string, linkBase: string) {
     });
 }
 
-function present(
-  { json, image_public_id }: InferResult<PostQuery>[number],
-  links: ImageLinks,
-): Post {
+function present({ json, image_public_id }: PostRow, links: ImageLinks): Post {
   const post = JSON.parse(json) as Post;
   if (post.state !== 'under_review') return post;
   return { ...post, ...links.signed(image_public_id, post.state) };
