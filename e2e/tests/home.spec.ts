@@ -118,3 +118,19 @@ test('a first load that fails offers Retry', async ({ page, newUser }) => {
   await button(page, 'Retry').click();
   await expect(text(page, 'No photos yet — be the first in Kochi.')).toBeVisible();
 });
+
+test('a thumbnail that a weak signal dropped is asked for again', async ({ page, newUser }) => {
+  const aki = await newUser('aki');
+  const post = await aki.post();
+  let dropping = true;
+  await page.route(post.thumbnail_url, route => (dropping ? route.abort() : route.fallback()));
+  const dropped = page.waitForEvent('requestfailed', it => it.url().endsWith(post.thumbnail_url));
+  await logInWithoutSocket(page, aki);
+  await dropped;
+  await expect(tiles(page)).toHaveCount(1);
+  await expect(tileOf(page, post)).toBeHidden();
+
+  dropping = false;
+  const image = tileOf(page, post).locator('img');
+  await expect.poll(() => image.evaluateAll(all => all[0]?.naturalWidth)).toBeGreaterThan(0);
+});

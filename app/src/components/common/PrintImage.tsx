@@ -1,12 +1,12 @@
 import { PRINT } from '@kochi/domain';
-import { onlineManager } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useImageFailure } from '../../hooks/useImageFailure';
 import { themedStyles } from '../../styles/theme';
 import { Icon } from './Icon';
 
 interface Props {
-  /** Undefined while it is being looked up. */
+  /** Undefined while there is nothing to load. */
   uri: string | undefined;
   /** A small copy that shows until the print has loaded, and stays if it cannot. */
   previewUri?: string;
@@ -19,9 +19,7 @@ interface Props {
 /** A framed print at the width it is given. One that cannot load leaves a quiet placeholder. */
 export function PrintImage({ uri, previewUri, onError, label, style }: Props): ReactElement {
   const styles = useStyles();
-  const [failedUri, setFailedUri] = useState<string>();
-  // What failed for lack of a network gets another try when it returns.
-  useEffect(() => onlineManager.subscribe(online => online && setFailedUri(undefined)), []);
+  const [failedUri, fail] = useImageFailure();
   return (
     <View style={[styles.print, style]}>
       {failedUri === uri && <Icon name="image-outline" size={28} color="inkMuted" />}
@@ -39,7 +37,7 @@ export function PrintImage({ uri, previewUri, onError, label, style }: Props): R
           alt={label}
           aria-label={label}
           onError={() => {
-            setFailedUri(uri);
+            fail(uri);
             onError?.();
           }}
           style={StyleSheet.absoluteFill}
