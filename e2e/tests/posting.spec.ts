@@ -124,6 +124,34 @@ test('a caption over the limit is refused beside its field, and kept', async ({ 
   expect(await postsOf(user)).toMatchObject([{ caption: '🐟'.repeat(140) }]);
 });
 
+test('a caption may pass the limit while こうち is being converted to 高知', async ({ page }) => {
+  const start = 'あ'.repeat(138);
+  await shoot(page);
+  await field(page, CAPTION).fill(start);
+  const keyboard = await page.context().newCDPSession(page);
+  await keyboard.send('Input.imeSetComposition', {
+    text: 'こうち',
+    selectionStart: 3,
+    selectionEnd: 3,
+  });
+  await expect(text(page, '141/140')).toBeVisible();
+  await expect(field(page, CAPTION)).not.toHaveAttribute('maxlength');
+
+  await keyboard.send('Input.insertText', { text: '高知' });
+  await expect(text(page, '140/140')).toBeVisible();
+  await button(page, 'Post').click();
+  await closeAd(page);
+  expect(await postsOf(user)).toMatchObject([{ caption: `${start}高知` }]);
+});
+
+test('on a small phone, what to know before posting is in view with Post', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await shoot(page);
+  for (const note of [/^Please do not post defamatory/, /^The place name is public/]) {
+    await expect(text(page, note)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('Retake discards the shot, and asks first if there is a caption', async ({ page }) => {
   await shoot(page);
   await button(page, 'Retake').click();

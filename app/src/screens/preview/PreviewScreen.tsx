@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { KeptPrint, type Photo, usePhoto, useStatus } from '../../queue';
 import { space } from '../../styles/theme';
 import { DraftButtons, SendingControls } from './components/Controls';
-import { Notes } from './components/Notes';
+import { Note } from './components/Note';
 import { useDraft } from './hooks/useDraft';
 import { useFinish } from './hooks/useFinish';
 import { useKeyboardShown } from './hooks/useKeyboardShown';
@@ -42,6 +42,7 @@ function Preview({ photo, inQueue }: { photo: Photo; inQueue: boolean }): ReactE
 
   const footer = isDraft ? (
     <>
+      {!typing && <Note icon="heart-outline" text={t('preview.conduct')} />}
       <FailureBanner error={form.failure} />
       <DraftButtons disabled={form.submitting || !inQueue} onRetake={retake} onPost={form.submit} />
     </>
@@ -57,6 +58,7 @@ function Preview({ photo, inQueue }: { photo: Photo; inQueue: boolean }): ReactE
       {/* With the keyboard up, the print steps aside so that the caption stays in view. */}
       <View style={[styles.stack, typing && styles.row]}>
         <KeptPrint photo={photo} style={typing ? styles.thumbnail : styles.print} />
+        {!typing && <Note icon="location-outline" text={t('preview.placeIsPublic')} />}
         <View style={typing && styles.fill}>
           <FormField
             control={form.control}
@@ -69,13 +71,12 @@ function Preview({ photo, inQueue }: { photo: Photo; inQueue: boolean }): ReactE
           />
         </View>
       </View>
-      <Notes />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.lg },
+  stack: { gap: space.md },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   fill: { flex: 1 },
   print: { width: '90%', maxWidth: 420, alignSelf: 'center' },
