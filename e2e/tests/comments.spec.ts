@@ -119,3 +119,10 @@ test('one’s own comment can be deleted, and the count falls', async ({ page })
   await expect(rows(page)).toHaveText([/Taken from the keep/]);
   await expect(text(page, '1 comment')).toBeVisible();
 });
+
+test('a comment of blank lines does not bury the next one', async ({ page }) => {
+  await commentOn(author, post, `Up${'\n \n'.repeat(90)}down`);
+  await openPost(page);
+  await expect(rows(page)).toHaveCount(1);
+  expect(await rows(page).innerText()).toContain('Up\n\ndown');
+});

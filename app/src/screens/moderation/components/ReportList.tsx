@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '../../../components/common/Banner';
 import { Text } from '../../../components/common/Text';
+import { UserText } from '../../../components/common/UserText';
 import { space, themedStyles } from '../../../styles/theme';
 import { timeAgo } from '../../../utils/time';
 import { isFromNewAccount, NEW_ACCOUNT_DAYS, type Report } from '../utils/newAccounts';
@@ -52,7 +53,7 @@ function ReportRow({ report }: { report: Report }): ReactElement {
           {t('moderation.dismissedReports', { count: reporter.dismissed_reports })}
         </Text>
       </Text>
-      {report.note && <Text>{report.note}</Text>}
+      {report.note && <UserText>{report.note}</UserText>}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from '../../../components/common/Icon';
 import { PrintImage } from '../../../components/common/PrintImage';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
+import { UserText } from '../../../components/common/UserText';
 import { corner, space, themedStyles } from '../../../styles/theme';
 import { renewImageAddresses } from '../utils/refresh';
 
@@ -24,7 +25,7 @@ export function ReportedContent({ content }: { content: ContentPreview }): React
           <Text variant="label" color="inkMuted">
             {t('moderation.comment')}
           </Text>
-          <Text>{comment.body}</Text>
+          <UserText>{comment.body}</UserText>
         </View>
       )}
       <View style={[styles.post, !large && styles.beside]}>
@@ -48,7 +49,7 @@ export function ReportedContent({ content }: { content: ContentPreview }): React
               ? t('moderation.onPost', { name: post.author.account_name })
               : t('moderation.postFrom', { place: post.place_name })}
           </Text>
-          {post.caption && <Text color={comment ? 'inkMuted' : 'ink'}>{post.caption}</Text>}
+          {post.caption && <UserText color={comment ? 'inkMuted' : 'ink'}>{post.caption}</UserText>}
         </View>
       </View>
     </>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/common/Avatar';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
+import { UserText } from '../../../components/common/UserText';
 import { StatePill } from '../../../posts/StatePill';
 import { space } from '../../../styles/theme';
 import { timeAgo } from '../../../utils/time';
@@ -25,7 +26,7 @@ export const CommentRow = memo(function Row({ comment, onMenu }: Props) {
         <Text variant="meta" color="inkMuted">
           <Text variant="label">{author.account_name}</Text> · {timeAgo(comment.created_at)}
         </Text>
-        <Text>{comment.body}</Text>
+        <UserText>{comment.body}</UserText>
         <StatePill state={comment.state} />
       </View>
       <IconButton

@@ -7,6 +7,7 @@ import { Avatar } from '../../../components/common/Avatar';
 import { Banner } from '../../../components/common/Banner';
 import { PrintImage } from '../../../components/common/PrintImage';
 import { Text } from '../../../components/common/Text';
+import { UserText } from '../../../components/common/UserText';
 import { LikeButton } from '../../../posts/LikeButton';
 import { space, themedStyles } from '../../../styles/theme';
 import { timeAgo } from '../../../utils/time';
@@ -41,7 +42,7 @@ export function PostBody({ post, interactive }: Props): ReactElement {
           label={t('common.photoBy', { place: post.place_name, name })}
         />
       )}
-      {post.caption && <Text>{post.caption}</Text>}
+      {post.caption && <UserText>{post.caption}</UserText>}
       {interactive && (
         <View style={styles.counts}>
           <LikeButton post={post} />
