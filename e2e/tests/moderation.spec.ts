@@ -236,3 +236,14 @@ test('an author is suspended after a question, and reinstated from History', asy
   await expect(rows(page)).toContainText(['Account reinstated', 'Account suspended']);
   expect(await isSuspended()).toBe(false);
 });
+
+test('a report that comes in while the queue is all clear gets its card', async ({ page }) => {
+  await page.clock.install();
+  await review(page);
+  await expect(text(page, ALL_CLEAR)).toBeVisible();
+
+  await report(reader, post);
+  await page.clock.fastForward('01:00');
+  await expect(text(page, '1 item to review')).toBeVisible();
+  await expect(rows(page)).toHaveCount(1);
+});

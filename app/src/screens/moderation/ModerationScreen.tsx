@@ -9,14 +9,12 @@ import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../styles/theme';
 import { QueueCard } from './components/QueueCard';
-import { useOpenReportCount } from './hooks/useOpenReportCount';
 import { useReportQueue } from './hooks/useReportQueue';
 import { refreshModeration } from './utils/refresh';
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): ReactElement {
   const { t } = useTranslation();
-  const count = useOpenReportCount();
-  const { query, ready, decide } = useReportQueue();
+  const { query, count, ready, decide } = useReportQueue();
   return (
     <Screen title={t('moderation.title')}>
       <View style={styles.summary}>

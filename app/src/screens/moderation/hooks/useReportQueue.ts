@@ -1,5 +1,6 @@
 import type { QueueItem } from '@kochi/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { giveVerdict, type Verdict } from '../../../api/admin';
 import { hasCode } from '../../../api/ApiError';
 import { dropFromLists } from '../../../api/editCache';
@@ -12,6 +13,7 @@ import { useSettled } from '../../../hooks/useSettled';
 import { t } from '../../../i18n';
 import { unlistPost } from '../../../posts/postCache';
 import { errorText } from '../../../utils/errorText';
+import { useOpenReportCount } from './useOpenReportCount';
 
 export interface Decision {
   item: QueueItem;
@@ -20,6 +22,8 @@ export interface Decision {
 
 interface ReportQueue {
   query: PagedResult<QueueItem>;
+  /** How many items wait, on all pages. Undefined until known. */
+  count: number | undefined;
   /** False while a verdict is being sent, and just after the cards have moved. */
   ready: boolean;
   decide: (decision: Decision) => void;
@@ -32,17 +36,24 @@ export function useReportQueue(): ReportQueue {
     gcTime: 0,
   });
 
+  // New reports can come in ahead of the loaded pages. An empty list must not say "all clear" then.
+  const count = useOpenReportCount();
+  const empty = query.data?.pages.every(page => page.items.length === 0);
+  const { refetch } = query;
+  useEffect(() => {
+    if (empty && count) void refetch();
+  }, [empty, count, refetch]);
+
   const decision = useAction(async ({ item, verdict }: Decision) => {
     const applied = await sendVerdict(item, verdict);
-    const wasLast = query.data?.pages.flatMap(page => page.items).length === 1;
     dropFromLists<QueueItem>(queryKeys.reportQueue, ({ id }) => id === item.id);
-    // Others have been at work, or new reports may have come in ahead of the loaded pages.
-    if (!applied || wasLast) void query.refetch();
+    // Others have been at work.
+    if (!applied) void refetch();
     void queryClient.invalidateQueries({ queryKey: queryKeys.reportSummary });
   });
 
   const settled = useSettled(query.data);
-  return { query, ready: settled && !decision.busy, decide: decision.run };
+  return { query, count, ready: settled && !decision.busy, decide: decision.run };
 }
 
 /** Tells the admin how it went. Resolves false if the item had already left the queue. */
