@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { onAccountChange } from '../../auth/session';
+import { useSettled } from '../../hooks/useSettled';
 import { space, themedStyles } from '../../styles/theme';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -36,6 +37,8 @@ export function ConfirmHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const question = useOpenQuestion(state => state.open);
+  // The dialog can open under the finger, where the second half of a double tap would agree to it.
+  const ready = useSettled(question);
   if (!question) return null;
   return (
     <Modal
@@ -51,7 +54,12 @@ export function ConfirmHost(): ReactElement | null {
             {question.title}
           </Text>
           <Text color="inkMuted">{question.message}</Text>
-          <Button kind="danger" label={question.action} onPress={() => answer(true)} />
+          <Button
+            kind="danger"
+            label={question.action}
+            disabled={!ready}
+            onPress={() => answer(true)}
+          />
           <Button kind="outlined" label={t('common.cancel')} onPress={() => answer(false)} />
         </Card>
       </ScrollView>
