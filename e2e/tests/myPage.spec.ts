@@ -1,5 +1,8 @@
 import { button, field, logIn, openTab, text, tiles } from '../support/app';
 import { expect, test } from '../support/fixtures';
+import { tileOf } from '../support/grid';
+import { logInWithoutSocket } from '../support/live';
+import { postMany } from '../support/users';
 
 const deleteButtons = page => button(page, /^Delete your photo of /);
 
@@ -43,6 +46,51 @@ test('acceptance check 11: a post deleted on My Page is gone from there and from
   await openTab(page, 'Home');
   await expect(text(page, 'No photos yet — be the first in Kochi.')).toBeVisible();
   expect((await user.call('GET', '/posts')).items).toEqual([]);
+});
+
+test('a double tap on the bin does not also agree to the question', async ({ page, newUser }) => {
+  const user = await newUser('visitor');
+  await user.post();
+  await openMyPage(page, user);
+
+  // From inside the page, since the test runner could be slower than any finger.
+  await page.evaluate(() => {
+    new MutationObserver((_changes, observer) => {
+      const agree = document.querySelector<HTMLElement>('[aria-label="Delete"]');
+      if (!agree) return;
+      observer.disconnect();
+      agree.click();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await deleteButtons(page).click();
+
+  await expect(button(page, 'Delete')).toBeEnabled();
+  expect((await user.call('GET', '/me/posts')).items).toHaveLength(1);
+});
+
+test('each visit asks for one page, and shows what another phone changed', async ({
+  page,
+  newUser,
+}) => {
+  const user = await newUser('visitor');
+  await postMany(user, 31);
+  await logInWithoutSocket(page, user);
+  await openTab(page, 'My Page');
+  await expect(async () => {
+    await tiles(page).last().scrollIntoViewIfNeeded();
+    expect(await deleteButtons(page).count()).toBe(31);
+  }).toPass();
+  await openTab(page, 'Home');
+
+  const newest = await user.post();
+  await user.call('PATCH', '/me', { account_name: 'renamed' });
+  const laterPages = [];
+  await page.route('/me/posts?cursor=*', route => void laterPages.push(route));
+  await openTab(page, 'My Page');
+
+  await expect(text(page, 'renamed')).toBeInViewport();
+  await expect(tileOf(page, newest)).toBeInViewport();
+  expect(laterPages).toEqual([]);
 });
 
 test('own posts are paged, and start on the first screen under every row', async ({
@@ -97,7 +145,7 @@ test('an author is told why a post was removed, and can delete it from the notic
   await remove(admin, post, 'spam');
 
   const notice = page.getByRole('status').filter({ hasText: /was removed .* Reason: Spam/ });
-  await expect(text(page, 'Removed')).toBeVisible();
+  await expect(button(page, /^Photo of .*, Removed$/)).toContainText('Removed');
   await notice.getByRole('button').click();
   await button(page, 'Delete').click();
   await expect(text(page, "You haven't posted yet.")).toBeVisible();

@@ -8,7 +8,7 @@ import { PagedList, type PagedListProps } from '../components/common/PagedList';
 import { PrintImage } from '../components/common/PrintImage';
 import { Touchable } from '../components/common/Touchable';
 import { space } from '../styles/theme';
-import { StatePill } from './StatePill';
+import { stateLabel, StatePill } from './StatePill';
 
 const COLUMNS = 3;
 
@@ -53,15 +53,21 @@ const Tile = memo(function PostTile({
 }: { post: Post } & Pick<Props, 'renderAction'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const title = t('common.photoBy', { place: post.place_name, name: post.author.account_name });
   return (
     <View style={styles.cell}>
       <Touchable
-        aria-label={t('common.photoBy', { place: post.place_name, name: post.author.account_name })}
+        aria-label={[title, stateLabel(post.state)].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
       >
-        <PrintImage uri={absoluteUrl(post.thumbnail_url)} />
+        {/* The server shows a removed photo to admins only. */}
+        <PrintImage uri={post.state === 'removed' ? undefined : absoluteUrl(post.thumbnail_url)} />
+        {post.state !== 'visible' && (
+          <View style={styles.mark}>
+            <StatePill state={post.state} compact />
+          </View>
+        )}
       </Touchable>
-      <StatePill state={post.state} />
       {renderAction?.(post)}
     </View>
   );
@@ -78,4 +84,5 @@ function VacantTile(): ReactElement {
 const styles = StyleSheet.create({
   grid: { padding: space.sm },
   cell: { width: `${100 / COLUMNS}%`, gap: space.xs, padding: space.xs },
+  mark: { position: 'absolute', top: space.xs, left: space.xs, right: space.xs },
 });

@@ -1,17 +1,17 @@
 import type { Post } from '@kochi/domain';
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
 import { pagedQuery } from '../../api/paging';
 import { queryKeys } from '../../api/queryKeys';
 import { Placeholder } from '../../components/common/Placeholder';
 import { Screen } from '../../components/layout/Screen';
-import { type Cell, PostGrid } from '../../posts/PostGrid';
+import { PostGrid } from '../../posts/PostGrid';
 import { DeletePostButton } from './components/DeletePostButton';
 import { PageTop } from './components/PageTop';
 import { refreshMyPage, refreshNotices } from './refreshMyPage';
+import { useOwnGrid } from './useOwnGrid';
 
 const renderDelete = (post: Post): ReactElement => <DeletePostButton post={post} />;
 
@@ -21,8 +21,7 @@ export function MyPageScreen(): ReactElement {
     queryKey: queryKeys.ownPosts,
     ...pagedQuery<Post>('/me/posts'),
   });
-  const grid = useRef<FlatList<Cell>>(null);
-  useScrollToTop(grid);
+  const grid = useOwnGrid();
   useFocusEffect(refreshNotices);
 
   return (
