@@ -17,6 +17,14 @@ body {
   overflow: clip;
 }
 
+/* As on a phone, a double tap does not select a control's label. */
+[role='button'],
+[role='tab'],
+[role='radio'],
+[role='checkbox'] {
+  user-select: none;
+}
+
 /* A covered screen keeps its layout, as on a phone. A list that lost it would lose its place. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
@@ -37,7 +45,10 @@ body {
     box-shadow: 0 0 0 1px light-dark(#d6d4cf, #2a2e35);
   }
 
-  #root {
-    border-radius: inherit;
+  /* The app, and the scrim of a dialog over it. */
+  #root,
+  [role='dialog'] {
+    overflow: clip;
+    border-radius: 28px;
   }
 }

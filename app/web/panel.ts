@@ -17,10 +17,12 @@ export function connectPanel(): void {
   details.open = roomy.matches;
   roomy.addEventListener('change', () => (details.open = roomy.matches));
 
+  const settingsHint = details.querySelector<HTMLElement>('.settings')!;
   window.addEventListener(SETTINGS_WANTED, () => {
     details.open = true;
-    details.querySelector<HTMLElement>('.settings')!.hidden = false;
+    settingsHint.hidden = false;
   });
+  simulator.subscribe(() => (settingsHint.hidden = true));
 }
 
 function connectChoices(form: Choices): void {

@@ -31,7 +31,10 @@ test('each simulated place reaches an open Camera at once', async ({ page, newUs
   }
 
   await button(page, 'Open settings').click();
+  const hint = text(page, /A page cannot open the browser’s settings/);
+  await expect(hint).toBeVisible();
   await field(page, 'Kōchi City').check();
+  await expect(hint).toBeHidden();
   await expect(shutter(page)).toBeEnabled();
 });
 
