@@ -4,13 +4,13 @@ import { corner, space, useTheme } from '../../styles/theme';
 import { type Tone, TONES } from '../../styles/tones';
 import { Text } from './Text';
 
-/** The longest word of a pill still fits a tile of the smallest phone at this size. */
-const COMPACT_TEXT_SCALE = 1.15;
+/** Sized like an icon, since a tile is too narrow for a word of large text. */
+const COMPACT_TEXT = { allowFontScaling: false, style: { fontSize: 12, lineHeight: 16 } };
 
 interface Props extends ViewProps {
   label: string;
   tone?: Tone;
-  /** For a place too narrow to let the text grow freely. */
+  /** For a mark on a tile. */
   compact?: boolean;
 }
 
@@ -19,11 +19,7 @@ export function Pill({ label, tone = 'neutral', compact, style, ...rest }: Props
   const backgroundColor = useTheme().colors[wash];
   return (
     <View {...rest} style={[styles.pill, compact && styles.compact, { backgroundColor }, style]}>
-      <Text
-        variant="label"
-        color={ink}
-        maxFontSizeMultiplier={compact ? COMPACT_TEXT_SCALE : undefined}
-      >
+      <Text variant="label" color={ink} {...(compact && COMPACT_TEXT)}>
         {label}
       </Text>
     </View>
