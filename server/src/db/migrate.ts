@@ -4,6 +4,7 @@ import type { EngineName } from './engine';
 import { createTables } from './migrations/0001-tables';
 import { createTallies } from './migrations/0002-tallies';
 import { createFeedIndexes } from './migrations/0003-feed-indexes';
+import { orderLikesByPost } from './migrations/0004-likes-in-feed-order';
 import type { Db } from './schema';
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -17,6 +18,7 @@ export async function migrate(db: Db, engine: EngineName): Promise<void> {
         '0001-tables': { up: tx => createTables(tx, engine) },
         '0002-tallies': { up: tx => createTallies(tx, engine) },
         '0003-feed-indexes': { up: tx => createFeedIndexes(tx, engine) },
+        '0004-likes-in-feed-order': { up: orderLikesByPost },
       }),
     },
   }).migrateToLatest();

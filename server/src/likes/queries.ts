@@ -74,12 +74,11 @@ const lockPostsOf = prepared((db, likes: string) =>
 const insertLikes = prepared((db, likes: string, time: string) =>
   db
     .insertInto('likes')
-    .columns(['post_id', 'user_id', 'created_at'])
-    // Without a `where`, SQLite takes the `on` that follows for a join's.
+    .columns(['post_id', 'post_seq', 'user_id', 'created_at'])
     .expression(
       given(db, likes)
-        .select(['post_id', 'user_id', sql.val(time).as('created_at')])
-        .where(sql.lit(true)),
+        .innerJoin('posts', 'posts.id', 'given.post_id')
+        .select(['post_id', 'seq', 'user_id', sql.val(time).as('created_at')]),
     )
     .onConflict(conflict => conflict.doNothing())
     .returning(['post_id', 'user_id']),

@@ -93,7 +93,7 @@ function selectPosts(db: Db, viewerId: string, linkBase: string): PostQuery {
     .selectFrom('posts')
     .innerJoin('profiles', 'profiles.id', 'posts.author_id')
     .leftJoin('likes', join =>
-      join.onRef('likes.post_id', '=', 'posts.id').on('likes.user_id', '=', viewerId),
+      join.onRef('likes.post_seq', '=', 'posts.seq').on('likes.user_id', '=', viewerId),
     )
     .select(({ cast, eb, ref, val }) => {
       const link = (variant: Variant): Json =>
