@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { PRINT } from '@kochi/domain';
 import sharp from 'sharp';
 import { formWith } from '../../server/test/support/prints';
@@ -8,7 +9,8 @@ export const KOCHI_CITY = { lat: 33.559, lng: 133.531 };
 export const PASSWORD = 'katsuo tataki';
 
 let print: Promise<Buffer>;
-const anyPrint = () => (print ??= sharp(SAMPLE_SCENE).resize(PRINT.width, PRINT.height).toBuffer());
+const anyPrint = () =>
+  (print ??= sharp(readFileSync(SAMPLE_SCENE)).resize(PRINT.width, PRINT.height).toBuffer());
 
 /** Signs a user up through the API, to set a scene or to act from "another phone". */
 export async function createUser(server: Server, name: string) {
