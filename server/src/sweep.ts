@@ -3,10 +3,11 @@ import { endExpiredSessions } from './accounts/sessions';
 import type { Api } from './http/api';
 import { deleteExpiredTallies } from './http/tallies';
 import { discardStaleUploads, listDueDiscards } from './media/queries';
+import { eraseLeftoverThreads } from './posts/threads';
 import type { Services } from './services';
 import { MINUTE } from './time';
 
-/** Drops what has expired, and finishes deletions that a crash or a failing store left undone. */
+/** Drops what has expired, and finishes deletions that were large, or that a fault cut short. */
 export async function sweep({ database, files }: Services): Promise<void> {
   await database.write(async tx => {
     await discardStaleUploads(tx);
@@ -15,6 +16,7 @@ export async function sweep({ database, files }: Services): Promise<void> {
   });
   await database.write(deleteExpiredTallies);
   await files.purge(await listDueDiscards(database.read));
+  await eraseLeftoverThreads(database);
   await database.scrub();
 }
 

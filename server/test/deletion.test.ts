@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { THREAD_SLICE } from '../src/posts/threads';
 import { listen, ok, outcome, PASSWORD, reportedBy, startScene, startServer } from './support';
 
 const rowsOf = (server, table) => server.db.selectFrom(table).selectAll().execute();
@@ -30,6 +32,55 @@ describe('deleting a post', () => {
       expect(outcome(await author.delete(`/posts/${post.id}`))).toBe('404 not_found');
     },
   );
+});
+
+describe('a thread too long to erase at once', () => {
+  async function sceneWithLongThread() {
+    const scene = await startScene();
+    const { server, viewer, post } = scene;
+    const [{ seq: post_seq, created_at }] = await rowsOf(server, 'posts');
+    const fans = Array.from({ length: 2 * THREAD_SLICE + 1 }, () => randomUUID());
+    const insert = (db, table, rowOf) =>
+      db
+        .insertInto(table)
+        .values(fans.map(id => ({ ...rowOf(id), created_at })))
+        .execute();
+    await server.services.database.write(async ({ db }) => {
+      await insert(db, 'profiles', id => {
+        return { id, account_name: id, name_key: id, email: id, email_key: id, password_hash: '' };
+      });
+      await insert(db, 'likes', user_id => ({ post_id: post.id, post_seq, user_id }));
+      await insert(db, 'comments', id => ({ id, post_id: post.id, author_id: id, body: 'Wow' }));
+    });
+    return { ...scene, last: await viewer.comment(post) };
+  }
+
+  test('is out of reach at once, and the sweep erases it and no other', async () => {
+    const { server, author, viewer, post, last } = await sceneWithLongThread();
+    const other = await author.share();
+    const kept = await viewer.comment(other);
+    ok(await viewer.put(`/posts/${other.id}/like`));
+
+    expect(outcome(await author.delete(`/posts/${post.id}`))).toBe('204');
+
+    const comments = `/posts/${post.id}/comments`;
+    expect(outcome(await viewer.get(comments))).toBe('404 not_found');
+    expect(outcome(await viewer.post(comments, { id: last.id, body: 'Hi' }))).toBe('410 deleted');
+    expect(outcome(await author.report(last))).toBe('404 not_found');
+
+    await server.sweep();
+    expect(await rowsOf(server, 'comments')).toMatchObject([{ id: kept.id }]);
+    expect(await rowsOf(server, 'likes')).toMatchObject([{ post_id: other.id }]);
+    expect(await rowsOf(server, 'leftover_threads')).toEqual([]);
+  });
+
+  test('cannot be inherited by a new post with the same id', async () => {
+    const { author, viewer, post } = await sceneWithLongThread();
+    ok(await author.delete('/me'));
+
+    const reply = await viewer.post('/posts', await viewer.draft({ id: post.id }));
+    expect(outcome(reply)).toBe('409 id_taken id');
+  });
 });
 
 describe('deleting an account', () => {

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { cleanText } from '@kochi/domain';
 import { describe, expect, test } from 'vitest';
 import { KOCHI_CITY, listen, MATSUYAMA, ok, OSAKA, outcome, startServer } from './support';
 
@@ -168,6 +170,21 @@ describe('replays', () => {
     const loser = replies.findIndex(reply => reply.status === 409);
     ok(await users[loser].post('/posts', { ...drafts[loser], id: undefined }));
   });
+});
+
+test('any caption comes back from the feed as the text that it is', async () => {
+  const author = await (await startServer()).signUp();
+  const tricky = fc.constantFrom('"', '\\', "'", '\t', '\n', '\u2028', '}', ',', '$1', '?', '🐋');
+  const unit = fc.oneof(tricky, fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }));
+  const roundTrip = fc.asyncProperty(
+    fc.string({ unit, size: 'medium', maxLength: 40 }),
+    async caption => {
+      await author.share({ caption });
+      const { items } = ok(await author.get('/posts?limit=1'));
+      expect(items[0].caption).toBe(cleanText(caption) || null);
+    },
+  );
+  await fc.assert(roundTrip, { seed: 39, numRuns: 25 });
 });
 
 describe('paging', () => {

@@ -8,6 +8,7 @@ import { sqliteFile } from '../db/sqlite';
 import { fileName } from '../media/files';
 import { VARIANTS } from '../media/prints';
 import { OperatorError } from '../operatorError';
+import { eraseThreads } from '../posts/threads';
 import type { Settings } from '../settings';
 import { createDiskStore, syncFolder } from '../storage/diskStore';
 import type { MediaStore } from '../storage/mediaStore';
@@ -83,8 +84,9 @@ async function copyDatabase<Result>(
   }
 }
 
-/** Drops an image's post or upload. What hangs on a post goes with it, through the foreign keys. */
+/** Drops an image's post or upload. A post's reports go with it, through their foreign key. */
 async function leaveOut(db: Db, store: MediaStore, id: string): Promise<void> {
+  await eraseThreads(db, db.selectFrom('posts').select('id').where('image_public_id', '=', id));
   await db.deleteFrom('posts').where('image_public_id', '=', id).execute();
   await db.deleteFrom('uploads').where('id', '=', id).execute();
   for (const variant of VARIANTS) await store.delete(fileName(id, variant));

@@ -16,6 +16,7 @@ const TABLES = Object.keys({
   blocks: true,
   uploads: true,
   discarded_images: true,
+  leftover_threads: true,
   posts: true,
   likes: true,
   comments: true,

@@ -44,6 +44,7 @@ export async function listComments(
 /** The comment that its author has just made, or made before, on this post. */
 export async function readBackComment(db: Db, postId: string, id: string): Promise<Comment> {
   const row = await selectComments(db)
+    .innerJoin('posts', 'posts.id', 'comments.post_id')
     .where('comments.id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('deleted'));
   if (row.post_id !== postId) throw idTaken();

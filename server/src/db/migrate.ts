@@ -2,9 +2,6 @@ import { Migrator } from 'kysely';
 import { OperatorError } from '../operatorError';
 import type { EngineName } from './engine';
 import { createTables } from './migrations/0001-tables';
-import { createTallies } from './migrations/0002-tallies';
-import { createFeedIndexes } from './migrations/0003-feed-indexes';
-import { orderLikesByPost } from './migrations/0004-likes-in-feed-order';
 import type { Db } from './schema';
 
 const UNKNOWN_MIGRATION = /previously executed migration \S+ is missing/;
@@ -16,9 +13,6 @@ export async function migrate(db: Db, engine: EngineName): Promise<void> {
     provider: {
       getMigrations: async () => ({
         '0001-tables': { up: tx => createTables(tx, engine) },
-        '0002-tallies': { up: tx => createTallies(tx, engine) },
-        '0003-feed-indexes': { up: tx => createFeedIndexes(tx, engine) },
-        '0004-likes-in-feed-order': { up: orderLikesByPost },
       }),
     },
   }).migrateToLatest();

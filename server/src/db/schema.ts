@@ -58,6 +58,8 @@ export interface Schema {
   /** `post_seq` copies the post's `seq`, by which the feed finds a viewer's likes. */
   likes: { post_id: string; post_seq: number; user_id: string; created_at: string };
   comments: Reportable & { post_id: string; body: string };
+  /** Deleted posts of which some likes or comments are still to be erased. */
+  leftover_threads: { id: string };
   /** Ids of deleted posts and comments, so that a late retry cannot bring one back. */
   tombstones: { type: TargetType; id: string; author_id: string };
   reports: Listed &

@@ -9,6 +9,7 @@ import { IMAGE_ID } from '../media/files';
 import { claimUpload } from '../media/queries';
 import { DAY, now } from '../time';
 import { announce, POST_STATE } from './counts';
+import { hasLeftoverThread } from './threads';
 
 const EARLIEST_SHOT = Date.UTC(2000, 0);
 /** A phone's clock may be well off, and its photo is still worth having. */
@@ -39,6 +40,7 @@ export function checkPost(body: NewPostBody, geocoder: Geocoder): CheckedPost {
 export async function createPost(tx: Tx, author_id: string, post: CheckedPost): Promise<boolean> {
   if (!(await lockAccount(tx, author_id))) throw new Refusal('unauthenticated');
   if (await isReplay(tx.db, 'post', post.id, author_id)) return false;
+  if (await hasLeftoverThread(tx.db, post.id)) throw idTaken();
   const { width, height } = await claimUpload(tx, post.image_public_id, author_id);
   const created = await tx.db
     .insertInto('posts')

@@ -3,6 +3,7 @@ import { beginDeletion } from '../content/deletion';
 import type { Tx } from '../db/database';
 import { discardImages } from '../media/queries';
 import { announce, POST_STATE } from './counts';
+import { eraseThreads } from './threads';
 
 /** Deletes the caller's post in any state. Returns the image whose files are now to be purged. */
 export async function deletePost(tx: Tx, caller: Caller, id: string): Promise<string[]> {
@@ -20,11 +21,7 @@ async function deletePostsWhere(
   column: 'id' | 'author_id',
   value: string,
 ): Promise<string[]> {
-  // Likes and comments would too, but SQLite then looks up each one's parents, which is slower.
-  const doomed = tx.db.selectFrom('posts').select('id').where(column, '=', value);
-  for (const table of ['likes', 'comments'] as const) {
-    await tx.db.deleteFrom(table).where('post_id', 'in', doomed).execute();
-  }
+  await eraseThreads(tx.db, tx.db.selectFrom('posts').select('id').where(column, '=', value));
   const posts = await tx.db
     .deleteFrom('posts')
     .where(column, '=', value)

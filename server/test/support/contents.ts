@@ -33,7 +33,7 @@ export function contentsOf(env: NodeJS.ProcessEnv) {
   });
 }
 
-/** Uses every feature, so that every table but the passing `discarded_images` has rows. */
+/** Uses every feature, so that every table but the sweep's two to-do lists has rows. */
 export async function useEveryFeature(scene: Awaited<ReturnType<typeof startScene>>) {
   const { admin, author, viewer, reporters, post } = scene;
   ok(await viewer.put(`/posts/${post.id}/like`));

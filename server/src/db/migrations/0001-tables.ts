@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { type Kysely, sql } from 'kysely';
 import type { EngineName } from '../engine';
 
-export const WORDS = {
+const WORDS = {
   sqlite: {
     uuid: 'text',
     time: 'text',
@@ -21,11 +21,16 @@ export async function createTables(db: Kysely<unknown>, engine: EngineName): Pro
   for (const statement of definitions(WORDS[engine]).split(';')) {
     await sql.raw(statement).execute(db);
   }
+  // Lets a feed page find its authors' names in an index, as SQLite's clustered table does.
+  if (engine === 'postgres') {
+    await sql`create index profile_names on profiles (id) include (account_name)`.execute(db);
+  }
   const key = randomBytes(32).toString('hex');
   await sql`insert into secrets (name, value) values ('image_signing', ${key})`.execute(db);
 }
 
 // Every column that refers to another table leads an index, or deletions would scan for it.
+// Likes and comments have no foreign key to their post, because a long thread briefly outlives it.
 function definitions({ uuid, time, serial, clustered }: (typeof WORDS)[EngineName]): string {
   const user = `${uuid} not null references profiles (id) on delete cascade`;
   const formerUser = `${uuid} references profiles (id) on delete set null`;
@@ -107,17 +112,18 @@ function definitions({ uuid, time, serial, clustered }: (typeof WORDS)[EngineNam
     create index posts_by_author on posts (author_id, seq);
 
     create table likes (
-      post_id ${post},
+      post_id ${uuid} not null,
+      post_seq bigint not null,
       user_id ${user},
       created_at ${time} not null,
       primary key (post_id, user_id)
     ) ${clustered};
-    create index likes_by_user on likes (user_id);
+    create index likes_by_user on likes (user_id, post_seq);
 
     create table comments (
       seq ${serial},
       id ${uuid} not null unique,
-      post_id ${post},
+      post_id ${uuid} not null,
       author_id ${user},
       body text not null,
       ${standing},
@@ -125,6 +131,10 @@ function definitions({ uuid, time, serial, clustered }: (typeof WORDS)[EngineNam
     );
     create index comments_by_post on comments (post_id, seq);
     create index comments_by_author on comments (author_id);
+
+    create table leftover_threads (
+      id ${uuid} not null primary key
+    );
 
     create table tombstones (
       type text not null,
@@ -180,6 +190,12 @@ function definitions({ uuid, time, serial, clustered }: (typeof WORDS)[EngineNam
     );
     create index moderation_actions_by_admin on moderation_actions (admin_id);
     create index moderation_actions_by_subject on moderation_actions (subject_id, kind);
+
+    create table tallies (
+      id text not null primary key,
+      count integer not null,
+      resets_at ${time} not null
+    ) ${clustered};
 
     create table secrets (
       name text not null primary key,
