@@ -30,6 +30,7 @@ test('moving to PostgreSQL and S3 keeps every row and image, and work goes on', 
       .insertInto('discarded_images')
       .values({ id: 'gone', due_at: post.created_at })
       .execute();
+    await db.insertInto('leftover_threads').values({ id: crypto.randomUUID() }).execute();
     for (let index = 0; index < 1234; index++) {
       const row = { type: 'post', id: crypto.randomUUID(), author_id: author.id } as const;
       await db.insertInto('tombstones').values(row).execute();

@@ -1,10 +1,11 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import type { S3Settings } from '../settings';
 import { SECOND } from '../time';
 import { type MediaStore, pathOf } from './mediaStore';
 
 const TIMEOUT = 10 * SECOND;
-const RETRIES = 2;
+const RETRY_PAUSES_MS = [50, 200];
 
 /** Keeps the files in a private bucket of an S3-compatible store, addressed by path. */
 export function createS3Store(settings: S3Settings): MediaStore {
@@ -14,13 +15,25 @@ export function createS3Store(settings: S3Settings): MediaStore {
     region: settings.S3_REGION,
     accessKeyId: settings.S3_ACCESS_KEY_ID,
     secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
-    retries: RETRIES,
   });
+
+  // Not `client.fetch`. It puts the signal on a Request that nothing holds, and once that has been
+  // garbage-collected the timeout no longer reaches the call.
+  async function send(url: string, init: { method: string; body?: Buffer }): Promise<Response> {
+    const signal = AbortSignal.timeout(TIMEOUT);
+    const attempt = async (): Promise<Response> => fetch(await client.sign(url, init), { signal });
+    for (const pauseMs of RETRY_PAUSES_MS) {
+      const response = await attempt();
+      if (response.status < 500 && response.status !== 429) return response;
+      await response.body?.cancel();
+      await pause(pauseMs);
+    }
+    return attempt();
+  }
 
   /** The reply's body, or null if there is no such file. A missing bucket is a failure. */
   async function call(method: string, name: string, body?: Buffer): Promise<Buffer | null> {
-    const signal = AbortSignal.timeout(TIMEOUT);
-    const response = await client.fetch(`${bucket}/${pathOf(name)}`, { method, body, signal });
+    const response = await send(`${bucket}/${pathOf(name)}`, { method, body });
     const bytes = Buffer.from(await response.arrayBuffer());
     if (response.ok) return bytes;
     const code = /<Code>(\w+)<\/Code>/.exec(bytes.toString())?.[1] ?? response.statusText;
